@@ -1,0 +1,96 @@
+/** Rules that pay or deduct once in a month. */
+import { z } from 'zod';
+
+import { centsSchema, monthNumbersSchema, percentSchema, ratePercentSchema } from '../fields';
+import { addIssue } from '../validation';
+import { checkPercentOrAmount, ruleBaseSchema } from './ruleBase';
+
+export const BONUS_KINDS = ['holidayBonus', 'christmasBonus', 'oneTimeBonus'] as const;
+export const MONTHLY_RULE_KINDS = [
+  'monthlyAllowance',
+  ...BONUS_KINDS,
+  'commission',
+  'companyPension',
+  'publicSectorPension',
+  'assetBuilding',
+  'parking',
+] as const;
+
+/** The employer's statutory share of a salary conversion (BetrAVG § 1a(1a)). */
+export const DEFAULT_EMPLOYER_PERCENT = 15;
+
+const monthlyAllowanceRuleSchema = ruleBaseSchema.safeExtend({
+  kind: z.literal('monthlyAllowance'),
+  amountCents: centsSchema,
+  taxExempt: z.boolean().optional(),
+});
+
+const commissionRuleSchema = ruleBaseSchema.safeExtend({
+  kind: z.literal('commission'),
+  percent: percentSchema,
+  isOneTime: z.boolean().optional(),
+});
+
+const bonusRuleSchema = ruleBaseSchema
+  .safeExtend({
+    kind: z.enum(BONUS_KINDS),
+    amountCents: centsSchema.optional(),
+    percent: percentSchema.optional(),
+    /** `perDay` pays `amountCents` for each vacation day. */
+    unit: z.literal('perDay').optional(),
+    referenceMonths: monthNumbersSchema.optional(),
+  })
+  .superRefine(checkPercentOrAmount)
+  .superRefine((rule, context) => {
+    if (rule.unit === 'perDay' && rule.amountCents === undefined) {
+      addIssue(context, 'required', ['amountCents']);
+    }
+    if (rule.unit !== 'perDay' && !rule.months) addIssue(context, 'emptySelection', ['months']);
+  });
+export type BonusRule = z.infer<typeof bonusRuleSchema>;
+
+const parkingRuleSchema = ruleBaseSchema.safeExtend({
+  kind: z.literal('parking'),
+  amountCents: centsSchema,
+});
+
+const assetBuildingRuleSchema = ruleBaseSchema
+  .safeExtend({
+    kind: z.literal('assetBuilding'),
+    /** The whole saving, including `employerCents`. */
+    amountCents: centsSchema,
+    employerCents: centsSchema.optional(),
+  })
+  .superRefine(({ amountCents, employerCents = 0 }, context) => {
+    if (employerCents > amountCents)
+      addIssue(context, 'employerShareExceedsSaving', ['employerCents']);
+  });
+
+const companyPensionRuleSchema = ruleBaseSchema.safeExtend({
+  kind: z.literal('companyPension'),
+  amountCents: centsSchema,
+  /** Undefined means `DEFAULT_EMPLOYER_PERCENT`. */
+  employerPercent: percentSchema.optional(),
+});
+export type CompanyPensionRule = z.infer<typeof companyPensionRuleSchema>;
+
+const publicSectorPensionRuleSchema = ruleBaseSchema.safeExtend({
+  kind: z.literal('publicSectorPension'),
+  employeeLevyPercent: ratePercentSchema,
+  employerLevyPercent: ratePercentSchema,
+  employeeFundedPercent: ratePercentSchema,
+  employerFundedPercent: ratePercentSchema,
+  flatTaxCapCents: centsSchema,
+});
+export type PublicSectorPensionRule = z.infer<typeof publicSectorPensionRuleSchema>;
+
+export const monthlyRuleSchema = z.discriminatedUnion('kind', [
+  monthlyAllowanceRuleSchema,
+  commissionRuleSchema,
+  bonusRuleSchema,
+  parkingRuleSchema,
+  assetBuildingRuleSchema,
+  companyPensionRuleSchema,
+  publicSectorPensionRuleSchema,
+]);
+export type MonthlyRule = z.infer<typeof monthlyRuleSchema>;
