@@ -1,0 +1,69 @@
+/** The assumptions and warnings that belong beside a statement. */
+import { listEarnedMonths } from '../earnings/earnings';
+import { toHundredths } from '../model/arithmetic';
+import {
+  getMonthRange,
+  getYear,
+  type IsoDate,
+  type IsoMonth,
+  listEarlierMonthsInYear,
+} from '../model/dates';
+import { findEmployedRange } from '../model/profile';
+import { selectTaxTable } from '../tax/taxTables';
+import type { Payroll } from './payroll';
+
+export type StatementNotice =
+  | { type: 'daysBeforePayRate'; firstPaidDate: IsoDate }
+  | {
+      type: 'missingTaxTable' | 'fixedTaxYear' | 'provisionalTaxTable';
+      year: number;
+      tableYear: number;
+    }
+  | { type: 'estimatedMonths'; months: IsoMonth[] }
+  | { type: 'minijobLimit'; limitCents: number; remainingCents: number };
+
+function listTaxTableNotices(month: IsoMonth, taxYear: number | undefined): StatementNotice[] {
+  const table = selectTaxTable(month, taxYear);
+  const years = { year: taxYear ?? getYear(month), tableYear: getYear(table.validFrom) };
+  const notices: StatementNotice[] = [];
+  if (years.tableYear !== years.year) notices.push({ type: 'missingTaxTable', ...years });
+  else if (years.year !== getYear(month)) notices.push({ type: 'fixedTaxYear', ...years });
+  if (table.isProvisional) notices.push({ type: 'provisionalTaxTable', ...years });
+  return notices;
+}
+
+export function listStatementNotices(payroll: Payroll, month: IsoMonth): StatementNotice[] {
+  const { profile } = payroll;
+  const statement = payroll.getStatement(month);
+  const notices: StatementNotice[] = [];
+
+  const firstPaidDate = profile.payRates[0]?.validFrom;
+  const employedRange = findEmployedRange(profile, getMonthRange(month));
+  if (firstPaidDate && employedRange && employedRange.startDate < firstPaidDate) {
+    notices.push({ type: 'daysBeforePayRate', firstPaidDate });
+  }
+
+  if (statement.employmentType === 'minijob') {
+    const limitCents = toHundredths(selectTaxTable(month, profile.taxYear).insurance.minijobLimit);
+    notices.push({
+      type: 'minijobLimit',
+      limitCents,
+      remainingCents: limitCents - statement.contributoryGrossCents,
+    });
+  } else if (statement.oneTimeCents > 0) {
+    const months = listEarlierMonthsInYear(month).filter(
+      (earlierMonth) => !payroll.getMonthTime(earlierMonth).isComplete,
+    );
+    if (months.length > 0) notices.push({ type: 'estimatedMonths', months });
+  }
+  return [...notices, ...listTaxTableNotices(month, profile.taxYear)];
+}
+
+/** Lists `month` and the months whose allowances it pays, as far as they are employed but incomplete. */
+export function listIncompleteSourceMonths(payroll: Payroll, month: IsoMonth): IsoMonth[] {
+  return [...new Set([month, ...listEarnedMonths(payroll.profile, month)])].filter(
+    (sourceMonth) =>
+      findEmployedRange(payroll.profile, getMonthRange(sourceMonth)) &&
+      !payroll.getMonthTime(sourceMonth).isComplete,
+  );
+}
