@@ -24,7 +24,7 @@ export const SUNDAY = 7;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;

@@ -110,17 +110,22 @@ export const payRateSchema = z
   });
 export type PayRate = z.infer<typeof payRateSchema>;
 
-export const DEFAULT_CONTRACT_TERMS: ContractTerms = {
-  state: 'NW',
-  weeklyTargetHours: 40,
-  workdays: [1, 2, 3, 4, 5],
-  vacationDaysPerYear: 30,
+/** The ways of calculating that a collective agreement can change. */
+export const DEFAULT_PAY_METHODS = {
   hourlyPayBasis: 'worked',
   overtimePeriod: 'month',
   roundsHourlyAllowance: false,
   allowanceDelayMonths: 0,
   vacationAllowanceMethod: 'average',
   sickAllowanceMethod: 'planned',
+} satisfies Partial<ContractTerms>;
+
+export const DEFAULT_CONTRACT_TERMS: ContractTerms = {
+  state: 'NW',
+  weeklyTargetHours: 40,
+  workdays: [1, 2, 3, 4, 5],
+  vacationDaysPerYear: 30,
+  ...DEFAULT_PAY_METHODS,
 };
 
 /** Returns the settings that a kind of employment implies. The user can change each afterwards. */

@@ -1,0 +1,67 @@
+import type { IsoMonth } from '../model/dates';
+import type { Slip } from '../model/records';
+import { listIncompleteSourceMonths } from '../statement/notices';
+import { createPayroll, type Payroll } from '../statement/payroll';
+import { listSlipDifferences, type SlipDifference, type SlipField } from './slipDifferences';
+import { listDeductionHypotheses, listPayHypotheses, type SlipCause } from './slipHypotheses';
+
+const PAY_FIELDS: SlipField[] = ['workedMinutes', 'allowanceCents', 'totalGrossCents'];
+
+export type SlipVerdict =
+  | { type: 'match' }
+  | { type: 'incomplete'; months: IsoMonth[] }
+  /** `cause` is undefined when no recalculation reproduces the slip. */
+  | { type: 'differs'; firstDifference: SlipDifference; cause: SlipCause | undefined };
+
+export interface SlipDiagnosis {
+  differences: SlipDifference[];
+  verdict: SlipVerdict;
+}
+
+/** Payroll programs round in slightly different ways, so one cent or one minute is no finding. */
+export function exceedsRounding({ difference }: SlipDifference): boolean {
+  return Math.abs(difference) > 1;
+}
+
+function findCause(
+  payroll: Payroll,
+  month: IsoMonth,
+  slip: Slip,
+  firstField: SlipField,
+): SlipCause | undefined {
+  const listHypotheses = PAY_FIELDS.includes(firstField)
+    ? listPayHypotheses
+    : listDeductionHypotheses;
+  return listHypotheses(payroll, month, slip).find(
+    ({ createProfile }) =>
+      !listSlipDifferences(createPayroll(createProfile(), payroll), month, slip).some(
+        exceedsRounding,
+      ),
+  )?.cause;
+}
+
+function decideVerdict(
+  payroll: Payroll,
+  month: IsoMonth,
+  slip: Slip,
+  differences: readonly SlipDifference[],
+): SlipVerdict {
+  const anyDifference = differences.find(({ difference }) => difference !== 0);
+  if (!anyDifference) return { type: 'match' };
+  const months = listIncompleteSourceMonths(payroll, month);
+  if (months.length > 0) return { type: 'incomplete', months };
+  const firstDifference = differences.find(exceedsRounding);
+  if (!firstDifference)
+    return { type: 'differs', firstDifference: anyDifference, cause: { type: 'rounding' } };
+  return {
+    type: 'differs',
+    firstDifference,
+    cause: findCause(payroll, month, slip, firstDifference.field),
+  };
+}
+
+/** Names a cause only when recalculating with it reproduces every entered figure. */
+export function diagnoseSlip(payroll: Payroll, month: IsoMonth, slip: Slip): SlipDiagnosis {
+  const differences = listSlipDifferences(payroll, month, slip);
+  return { differences, verdict: decideVerdict(payroll, month, slip, differences) };
+}

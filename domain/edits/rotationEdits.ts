@@ -1,0 +1,103 @@
+import type { Timesheet } from '../accounts/timesheet';
+import { addDays, type IsoDate, type IsoMonth, listDates, toEpochDay } from '../model/dates';
+import { findById } from '../model/collections';
+import type { DayEntry } from '../model/day';
+import { isEmployedOn, type Profile } from '../model/profile';
+import type { Rotation } from '../model/records';
+import { createShift, type ShiftType } from '../model/shift';
+import { updateDays } from './dayEdits';
+
+/** E is an early or day shift, L a late shift, N a night shift, and `-` a day off. */
+const COMMON_PATTERNS = {
+  continuous8: 'EELLNN--',
+  continuous10: 'EELLNN----',
+  dayNight: 'EN--',
+  threeWeekly: 'EEEEE--LLLLL--NNNNN--',
+  twoWeekly: 'EEEEE--LLLLL--',
+  weekdays: 'EEEEE--',
+};
+export type CommonPatternId = keyof typeof COMMON_PATTERNS;
+
+const LATE_START = 11 * 60;
+const NIGHT_START = 17 * 60;
+
+function getPatternSymbol({ start, end }: ShiftType): string {
+  if (start >= NIGHT_START && end < start) return 'N';
+  return start >= LATE_START ? 'L' : 'E';
+}
+
+/** Lists the common patterns that can be built from `shiftTypes`. */
+export function listCommonPatterns(
+  shiftTypes: readonly ShiftType[],
+): { id: CommonPatternId; pattern: Rotation['pattern'] }[] {
+  const findTypeId = (symbol: string) =>
+    symbol === '-' ? null : shiftTypes.find((type) => getPatternSymbol(type) === symbol)?.id;
+  return (Object.keys(COMMON_PATTERNS) as CommonPatternId[]).flatMap((id) => {
+    const pattern = COMMON_PATTERNS[id].split('').map(findTypeId);
+    return pattern.every((typeId) => typeId !== undefined) ? [{ id, pattern }] : [];
+  });
+}
+
+/** The pattern repeats in both directions from `startDate`. */
+function getPatternIndex({ startDate, pattern }: Rotation, date: IsoDate): number {
+  const dayOffset = toEpochDay(date) - toEpochDay(startDate);
+  return ((dayOffset % pattern.length) + pattern.length) % pattern.length;
+}
+
+/** Absences, time off in lieu and shifts with their own times are the user's records, not the plan. */
+function isReplaceable({ status, shifts = [] }: DayEntry): boolean {
+  return (
+    (!status || status === 'work' || status === 'off') && !shifts.some((shift) => shift.hasOwnTimes)
+  );
+}
+
+function writeRotationDays(
+  timesheet: Timesheet,
+  rotation: Rotation,
+  dates: readonly IsoDate[],
+): Profile {
+  const { profile } = timesheet;
+  const replacedDates = dates.filter(
+    (date) => isEmployedOn(profile, date) && isReplaceable(profile.days[date] ?? {}),
+  );
+  return updateDays(profile, replacedDates, ({ appointments, expenses }, date) => {
+    const shiftType = findById(
+      profile.shiftTypes,
+      rotation.pattern[getPatternIndex(rotation, date)] ?? undefined,
+    );
+    if (!shiftType) return { status: 'off', appointments, expenses };
+    // Without a status, a holiday that cancels a shift is paid.
+    if (!rotation.worksOnHolidays && timesheet.findHoliday(date)) return { appointments, expenses };
+    return { status: 'work', shifts: [createShift(shiftType)], appointments, expenses };
+  });
+}
+
+export function applyRotation(timesheet: Timesheet, rotation: Rotation): Profile {
+  return { ...writeRotationDays(timesheet, rotation, listDates(rotation)), rotation };
+}
+
+/** Writes the rotation to the month's days that have no status. */
+export function fillMonthFromRotation(
+  timesheet: Timesheet,
+  rotation: Rotation,
+  month: IsoMonth,
+): Profile {
+  const emptyDays = timesheet.getMonthTime(month).days.filter(({ status }) => !status);
+  return writeRotationDays(
+    timesheet,
+    rotation,
+    emptyDays.map(({ date }) => date),
+  );
+}
+
+/** Returns the rotation that continues `rotation` without a gap, until `endDate`. */
+export function continueRotation(rotation: Rotation, endDate: IsoDate): Rotation {
+  const startDate = addDays(rotation.endDate, 1);
+  const index = getPatternIndex(rotation, startDate);
+  return {
+    ...rotation,
+    startDate,
+    endDate,
+    pattern: [...rotation.pattern.slice(index), ...rotation.pattern.slice(0, index)],
+  };
+}

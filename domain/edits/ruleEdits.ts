@@ -1,0 +1,80 @@
+import { getFirstLedgerMonth } from '../accounts/ledger';
+import { findById, removeById, upsertById } from '../model/collections';
+import {
+  addDays,
+  addMonths,
+  getMonth,
+  type IsoDate,
+  type IsoMonth,
+  listMonths,
+} from '../model/dates';
+import type { Profile } from '../model/profile';
+import { type Rule, ruleSchema } from '../model/rules/rule';
+import type { GrossSource } from '../statement/gross';
+
+/** Returns the part of `rule` before `startDate`, or nothing if it is never active until then. */
+function endRuleBefore(rule: Rule, startDate: IsoDate): Rule[] {
+  if (rule.validTo && rule.validTo < startDate) return [rule];
+  const endedRule = { ...rule, validTo: addDays(startDate, -1) };
+  return ruleSchema.safeParse(endedRule).success ? [endedRule] : [];
+}
+
+export function startRuleFrom(rule: Rule, startDate: IsoDate | undefined): Rule {
+  return !startDate || (rule.validFrom && rule.validFrom > startDate)
+    ? rule
+    : { ...rule, validFrom: startDate };
+}
+
+/** With `startDate`, the stored version stays in force before it and `rule` becomes its successor. */
+export function saveRule(
+  profile: Profile,
+  rule: Rule,
+  startDate: IsoDate | undefined,
+  createId: () => string,
+): Profile {
+  const previous = findById(profile.rules, rule.id);
+  if (!previous || !startDate) return { ...profile, rules: upsertById(profile.rules, rule) };
+  const versions = [
+    ...endRuleBefore(previous, startDate),
+    startRuleFrom({ ...rule, id: createId() }, startDate),
+  ];
+  return {
+    ...profile,
+    rules: profile.rules.flatMap((other) => (other === previous ? versions : other)),
+  };
+}
+
+/** With `startDate`, the rule stays in force before it. */
+export function deleteRule(profile: Profile, ruleId: string, startDate?: IsoDate): Profile {
+  if (!startDate) return { ...profile, rules: removeById(profile.rules, ruleId) };
+  return {
+    ...profile,
+    rules: profile.rules.flatMap((rule) =>
+      rule.id === ruleId ? endRuleBefore(rule, startDate) : rule,
+    ),
+  };
+}
+
+/** Tells whether the rule paid or deducted anything between the profile's beginning and `month`. */
+export function hasRulePaidBefore(source: GrossSource, rule: Rule, month: IsoMonth): boolean {
+  const { profile } = source;
+  const [firstMonth = month] = [
+    getFirstLedgerMonth(profile),
+    getMonth(profile.createdAt),
+    ...Object.keys(profile.slips),
+  ].sort();
+  return listMonths(firstMonth, addMonths(month, -1))
+    .reverse()
+    .some((earlierMonth) => {
+      const { payLines, afterNetLines } = source.getGross(earlierMonth);
+      const lines = [
+        ...payLines,
+        ...afterNetLines,
+        ...source.getEarnings(earlierMonth).allowanceLines,
+      ];
+      // An allowance that continues during an absence carries the rule's name but not its id.
+      return lines.some((line) =>
+        line.ruleId ? line.ruleId === rule.id : line.name === rule.name,
+      );
+    });
+}

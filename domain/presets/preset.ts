@@ -1,0 +1,106 @@
+import { deleteRule, startRuleFrom } from '../edits/ruleEdits';
+import { changeContractTerms } from '../edits/termEdits';
+import type { IsoDate } from '../model/dates';
+import { changeHistoryFrom } from '../model/history';
+import type { Profile } from '../model/profile';
+import type { Rule, RuleKind } from '../model/rules/rule';
+import type { TimeWindow } from '../model/rules/shiftRules';
+import { type ContractTerms, DEFAULT_PAY_METHODS, type PayRate } from '../model/terms';
+
+export const PRESET_RULE_NAMES = [
+  'night',
+  'coreNight',
+  'sunday',
+  'saturday',
+  'holiday',
+  'specialHoliday',
+  'christmasEve',
+  'newYearsEve',
+  'bothEves',
+  'overtime',
+  'rotatingShifts',
+  'shiftWork',
+  'annualBonus',
+  'vbl',
+] as const;
+export type PresetRuleName = (typeof PRESET_RULE_NAMES)[number];
+
+type WithNameKey<Kind> = Kind extends Rule
+  ? Omit<Kind, 'id' | 'name'> & { nameKey: PresetRuleName }
+  : never;
+export type PresetRule = WithNameKey<Rule>;
+
+/** A preset creates ordinary, editable rules and settings. */
+export interface Preset {
+  rules: PresetRule[];
+  terms?: Partial<ContractTerms>;
+  payRate?: PayRate;
+}
+
+interface PresetOptions {
+  /** Undefined applies the preset to all days. */
+  startDate: IsoDate | undefined;
+  createId: () => string;
+  getRuleName: (nameKey: PresetRuleName) => string;
+}
+
+/** Every agreement decides these for itself, so a second set of them would pay twice. */
+const AGREEMENT_KINDS: RuleKind[] = ['night', 'sunday', 'holiday', 'overtime'];
+
+export function createHourWindow(fromHour: number, toHour: number): TimeWindow {
+  return { from: fromHour * 60, to: toHour * 60 };
+}
+
+/** Lists the rules that any preset replaces: the agreement's own kinds, and what a preset created before. */
+export function listReplacedRules(
+  profile: Profile,
+  getRuleName: PresetOptions['getRuleName'],
+): Rule[] {
+  const presetNames = PRESET_RULE_NAMES.map(getRuleName);
+  return profile.rules.filter(
+    ({ kind, name }) => AGREEMENT_KINDS.includes(kind) || presetNames.includes(name),
+  );
+}
+
+export function createPresetRules(
+  preset: Preset,
+  { startDate, createId, getRuleName }: PresetOptions,
+): Rule[] {
+  return preset.rules.map(({ nameKey, ...rule }) =>
+    startRuleFrom({ ...rule, id: createId(), name: getRuleName(nameKey) }, startDate),
+  );
+}
+
+function applyPayRate(
+  profile: Profile,
+  payRate: PayRate,
+  startDate: IsoDate | undefined,
+): PayRate[] {
+  if (profile.payRates.length === 0) return [payRate];
+  const latestRate = profile.payRates.at(-1);
+  return changeHistoryFrom(profile.payRates, startDate, (existing) => {
+    // Earlier wages of the same type keep their amount and only take the preset's way of calculating.
+    const keepsAmount =
+      existing.type === payRate.type && existing.amountCents !== latestRate?.amountCents;
+    return {
+      ...payRate,
+      validFrom: existing.validFrom,
+      amountCents: keepsAmount ? existing.amountCents : payRate.amountCents,
+    };
+  });
+}
+
+export function applyPreset(profile: Profile, preset: Preset, options: PresetOptions): Profile {
+  const { startDate } = options;
+  const { rules } = listReplacedRules(profile, options.getRuleName).reduce(
+    (current, { id }) => deleteRule(current, id, startDate),
+    profile,
+  );
+  return {
+    ...(preset.terms
+      ? changeContractTerms(profile, startDate, { ...DEFAULT_PAY_METHODS, ...preset.terms })
+      : profile),
+    payRates: preset.payRate ? applyPayRate(profile, preset.payRate, startDate) : profile.payRates,
+    rules: [...rules, ...createPresetRules(preset, options)],
+  };
+}
