@@ -3,8 +3,9 @@ import type { Timesheet } from '../accounts/timesheet';
 import { listWorkingTimeHints } from '../accounts/workingTimeHints';
 import { sumBy } from '../model/arithmetic';
 import { findById } from '../model/collections';
-import type { IsoDate, IsoMonth } from '../model/dates';
+import { type IsoDate, type IsoMonth, listDatesInMonth } from '../model/dates';
 import type { Appointment, DayStatus } from '../model/day';
+import type { Profile } from '../model/profile';
 import type { Shift, ShiftType } from '../model/shift';
 import type { Holiday } from './holidays';
 import { listWeeks } from './weeks';
@@ -26,16 +27,20 @@ export interface GridWeek {
   days: DaySummary[];
 }
 
+export function attachShiftTypes(profile: Profile, shifts: readonly Shift[]): DaySummary['shifts'] {
+  return shifts.flatMap((shift) => {
+    const shiftType = findById(profile.shiftTypes, shift.shiftTypeId);
+    return shiftType ? [{ shift, shiftType }] : [];
+  });
+}
+
 export function summarizeDay(timesheet: Timesheet, date: IsoDate): DaySummary {
   const { profile } = timesheet;
   const { status, shifts = [], appointments = [], expenses = [] } = profile.days[date] ?? {};
   return {
     date,
     status,
-    shifts: shifts.flatMap((shift) => {
-      const shiftType = findById(profile.shiftTypes, shift.shiftTypeId);
-      return shiftType ? [{ shift, shiftType }] : [];
-    }),
+    shifts: attachShiftTypes(profile, shifts),
     workedMinutes: timesheet.getDayTime(date).workedMinutes,
     holiday: timesheet.findHoliday(date),
     appointments,
@@ -49,4 +54,9 @@ export function buildMonthGrid(timesheet: Timesheet, month: IsoMonth): GridWeek[
     const days = dates.map((date) => summarizeDay(timesheet, date));
     return { weekNumber, workedMinutes: sumBy(days, (day) => day.workedMinutes), days };
   });
+}
+
+export function listUsedShiftTypes({ days, shiftTypes }: Profile, month: IsoMonth): ShiftType[] {
+  const shifts = listDatesInMonth(month).flatMap((date) => days[date]?.shifts ?? []);
+  return shiftTypes.filter(({ id }) => shifts.some(({ shiftTypeId }) => shiftTypeId === id));
 }

@@ -1,5 +1,6 @@
 import { sumDayTimes } from '../accounts/dayTime';
 import { getPaidOutMinutes, type Timesheet } from '../accounts/timesheet';
+import { clamp, sumBy } from '../model/arithmetic';
 import {
   addDays,
   getLastDate,
@@ -11,7 +12,6 @@ import {
 import { getMonthEndTerms } from '../model/profile';
 import { isRuleActive } from '../model/rules/ruleBase';
 import type { OvertimeRule } from '../model/rules/shiftRules';
-import { clamp, sumBy } from '../model/arithmetic';
 import { createRuleLine, type Line, priceMinutes } from './line';
 import { getPercentHourlyAmount, type PayTerms } from './rates';
 

@@ -1,7 +1,7 @@
 import type { Timesheet } from '../accounts/timesheet';
+import { findById } from '../model/collections';
 import { type DateRange, type IsoDate, listDates } from '../model/dates';
 import {
-  type AbsenceStatus,
   type Appointment,
   compactDayEntry,
   type DayEntry,
@@ -9,7 +9,7 @@ import {
   isDayOff,
 } from '../model/day';
 import type { Profile } from '../model/profile';
-import type { Shift } from '../model/shift';
+import { createShift, hasSameTimes, type Shift } from '../model/shift';
 
 /** Replaces the entry of each date with the result of `update`. An entry left empty is removed. */
 export function updateDays(
@@ -26,8 +26,19 @@ export function updateDays(
   return { ...profile, days };
 }
 
+/** Marks a shift whose times the user changed. A shift that the edit left alone stays as it is stored. */
+function flagOwnTimes(profile: Profile, date: IsoDate, shift: Shift): Shift {
+  const shiftType = findById(profile.shiftTypes, shift.shiftTypeId);
+  if (shiftType && hasSameTimes(shift, shiftType)) return createShift(shiftType);
+  const stored = profile.days[date]?.shifts?.find(
+    (other) => other.shiftTypeId === shift.shiftTypeId && hasSameTimes(other, shift),
+  );
+  return stored ?? { ...shift, hasOwnTimes: true };
+}
+
 export function setDayEntry(profile: Profile, date: IsoDate, entry: DayEntry): Profile {
-  return updateDays(profile, [date], () => entry);
+  const shifts = entry.shifts?.map((shift) => flagOwnTimes(profile, date, shift));
+  return updateDays(profile, [date], () => ({ ...entry, shifts }));
 }
 
 /** Makes `shifts` the day's work. Without shifts it becomes a rostered day off. */
@@ -68,12 +79,4 @@ export function listAbsenceDates(timesheet: Timesheet, range: DateRange): IsoDat
       ? shiftDays
       : days.filter((day) => day.isTargetDay && !isDayOff(day.status));
   return markedDays.map(({ date }) => date);
-}
-
-export function markAbsence(
-  timesheet: Timesheet,
-  range: DateRange,
-  status: AbsenceStatus,
-): Profile {
-  return setDayStatus(timesheet.profile, listAbsenceDates(timesheet, range), status);
 }

@@ -1,6 +1,6 @@
 import type { Timesheet } from '../accounts/timesheet';
-import { addDays, type IsoDate, type IsoMonth, listDates, toEpochDay } from '../model/dates';
 import { findById } from '../model/collections';
+import { addDays, type IsoDate, type IsoMonth, listDates, toEpochDay } from '../model/dates';
 import type { DayEntry } from '../model/day';
 import { isEmployedOn, type Profile } from '../model/profile';
 import type { Rotation } from '../model/records';

@@ -10,11 +10,12 @@ import {
 } from '../model/dates';
 import type { Profile } from '../model/profile';
 import { type Rule, ruleSchema } from '../model/rules/rule';
+import { hasRuleEnded } from '../model/rules/ruleBase';
 import type { GrossSource } from '../statement/gross';
 
 /** Returns the part of `rule` before `startDate`, or nothing if it is never active until then. */
 function endRuleBefore(rule: Rule, startDate: IsoDate): Rule[] {
-  if (rule.validTo && rule.validTo < startDate) return [rule];
+  if (hasRuleEnded(rule, startDate)) return [rule];
   const endedRule = { ...rule, validTo: addDays(startDate, -1) };
   return ruleSchema.safeParse(endedRule).success ? [endedRule] : [];
 }
@@ -55,15 +56,18 @@ export function deleteRule(profile: Profile, ruleId: string, startDate?: IsoDate
   };
 }
 
+/** Returns the earliest month that the user has entered or can have looked at. */
+export function getFirstUsedMonth(profile: Profile): IsoMonth {
+  const months = [getMonth(profile.createdAt), ...Object.keys(profile.slips)];
+  return months.reduce(
+    (first, month) => (month < first ? month : first),
+    getFirstLedgerMonth(profile),
+  );
+}
+
 /** Tells whether the rule paid or deducted anything between the profile's beginning and `month`. */
 export function hasRulePaidBefore(source: GrossSource, rule: Rule, month: IsoMonth): boolean {
-  const { profile } = source;
-  const [firstMonth = month] = [
-    getFirstLedgerMonth(profile),
-    getMonth(profile.createdAt),
-    ...Object.keys(profile.slips),
-  ].sort();
-  return listMonths(firstMonth, addMonths(month, -1))
+  return listMonths(getFirstUsedMonth(source.profile), addMonths(month, -1))
     .reverse()
     .some((earlierMonth) => {
       const { payLines, afterNetLines } = source.getGross(earlierMonth);

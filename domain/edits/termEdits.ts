@@ -1,7 +1,7 @@
 import { toHundredths } from '../model/arithmetic';
-import { FIRST_DATE, type IsoDate } from '../model/dates';
+import { FIRST_DATE, getFirstDate, getMonth, type IsoDate } from '../model/dates';
 import { changeHistoryFrom, findInForce, getInForce, saveHistoryEntry } from '../model/history';
-import type { Profile } from '../model/profile';
+import { listDayEntries, type Profile } from '../model/profile';
 import type { ContractTerms, PayRate, TaxTerms } from '../model/terms';
 
 /** Changes the contract terms from `startDate` on, or for all days when it is undefined. */
@@ -82,4 +82,19 @@ export function saveContractTerms(
     amountCents: salaryCents ?? suggested.amountCents,
   });
   return { ...profile, contractTerms, payRates };
+}
+
+/** Stores the choice for all days, unless that would change a vacation in a month before `date`'s. */
+export function decideVacationCredit(
+  profile: Profile,
+  date: IsoDate,
+  vacationCreditMethod: ContractTerms['vacationCreditMethod'],
+): Profile {
+  const monthStartDate = getFirstDate(getMonth(date));
+  const changesEarlierMonths =
+    vacationCreditMethod === 'planned' &&
+    listDayEntries(profile).some((day) => day.status === 'vacation' && day.date < monthStartDate);
+  return changeContractTerms(profile, changesEarlierMonths ? monthStartDate : undefined, {
+    vacationCreditMethod,
+  });
 }

@@ -38,12 +38,12 @@ export function createDate(year: number, monthNumber: number, dayOfMonth: number
   return `${createMonth(year, monthNumber)}-${padTwoDigits(dayOfMonth)}`;
 }
 
-export function getYear(dateOrMonth: IsoDate | IsoMonth): number {
+export function getYear(dateOrMonth: IsoDate): number {
   return Number(dateOrMonth.slice(0, 4));
 }
 
 /** Returns 1 (January) to 12. */
-export function getMonthNumber(dateOrMonth: IsoDate | IsoMonth): number {
+export function getMonthNumber(dateOrMonth: IsoDate): number {
   return Number(dateOrMonth.slice(5, 7));
 }
 

@@ -20,7 +20,6 @@ export const HIGHLIGHTS = ['none', 'hatch', 'blink'] as const;
 export const MAX_SHIFTS_PER_DAY = 2;
 
 export type DayStatus = (typeof DAY_STATUSES)[number];
-export type AbsenceStatus = (typeof ABSENCE_STATUSES)[number];
 
 export function isDayOff(status: DayStatus | undefined): boolean {
   return status === 'off' || status === 'timeOffInLieu';

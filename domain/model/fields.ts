@@ -21,7 +21,8 @@ export const noteSchema = z.string().trim().max(MAX_TEXT_LENGTH, 'textTooLong');
 export const nameSchema = noteSchema.min(1, 'required');
 export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 
-export const dateSchema = z.iso.date().startsWith('20', 'dateOutOfRange');
+export const calendarDateSchema = z.iso.date();
+export const dateSchema = calendarDateSchema.startsWith('20', 'dateOutOfRange');
 export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'notDate');
 export const yearSchema = z
   .int()

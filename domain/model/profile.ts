@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { type DateRange, getLastDate, type IsoDate, type IsoMonth } from './dates';
-import { dayEntrySchema } from './day';
+import { type DateRange, getLastDate, isInRange, type IsoDate, type IsoMonth } from './dates';
+import { type DayEntry, dayEntrySchema } from './day';
 import {
   dateSchema,
   hasUniqueItems,
@@ -140,4 +140,15 @@ export function listChangedDates(before: Profile['days'], after: Profile['days']
     ...Object.keys(after).filter((date) => after[date] !== before[date]),
     ...Object.keys(before).filter((date) => after[date] === undefined),
   ];
+}
+
+/** Lists the stored days in date order: all of them, or those in `range`. */
+export function listDayEntries(
+  { days }: Profile,
+  range?: DateRange,
+): (DayEntry & { date: IsoDate })[] {
+  return Object.keys(days)
+    .filter((date) => !range || isInRange(date, range))
+    .sort()
+    .map((date) => ({ date, ...days[date] }));
 }

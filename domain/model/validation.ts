@@ -14,6 +14,7 @@ export const ERROR_CODES = [
   'notTime',
   'notDuration',
   'notDate',
+  'notMonthDay',
   'negative',
   'zero',
   'amountTooLarge',

@@ -1,5 +1,5 @@
-import { addMonths, getLastDate, getMonth, type IsoMonth } from '../model/dates';
 import { clamp } from '../model/arithmetic';
+import { addMonths, getLastDate, getMonth, type IsoMonth } from '../model/dates';
 import { getInForce } from '../model/history';
 import { getMonthEndTerms, type Profile } from '../model/profile';
 import type { State, TaxTerms } from '../model/terms';

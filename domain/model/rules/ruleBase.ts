@@ -50,3 +50,7 @@ export function appliesToShiftType(
 ): boolean {
   return rule.shiftTypeIds === undefined || rule.shiftTypeIds.includes(shiftTypeId);
 }
+
+export function hasRuleEnded({ validTo }: { validTo?: IsoDate }, date: IsoDate): boolean {
+  return validTo !== undefined && validTo < date;
+}

@@ -10,7 +10,7 @@ import {
   timeOfDaySchema,
   weekdaysSchema,
 } from '../fields';
-import { getClockDistanceMinutes } from '../shift';
+import { getClockDistanceMinutes, type ShiftType } from '../shift';
 import { addIssue } from '../validation';
 import { checkPercentOrAmount, ruleBaseSchema, shiftTypeIdsSchema } from './ruleBase';
 
@@ -100,3 +100,16 @@ export const overtimeRuleSchema = ruleBaseSchema.safeExtend({
   thresholdMinutes: minutesSchema.optional(),
 });
 export type OvertimeRule = z.infer<typeof overtimeRuleSchema>;
+
+/** Tells whether the rule is limited to shift types whose times all lie outside its window. */
+export function missesOwnShiftTypes(
+  { window, shiftTypeIds }: ShiftRule,
+  shiftTypes: readonly ShiftType[],
+): boolean {
+  if (!window || !shiftTypeIds) return false;
+  return !shiftTypes.some(
+    ({ id, start, end }) =>
+      shiftTypeIds.includes(id) &&
+      (isInWindow(start, window) || isInWindow(window.from, { from: start, to: end })),
+  );
+}

@@ -1,0 +1,76 @@
+import type { SlipDiagnosis } from '@/domain/comparison/slipDiagnosis';
+import type { SlipDifference } from '@/domain/comparison/slipDifferences';
+import type { SlipCause } from '@/domain/comparison/slipHypotheses';
+import type { Profile } from '@/domain/model/profile';
+
+import { formatDuration, formatMonthDay, formatSignedDuration } from '../formatting';
+import type { Locale } from '../locale';
+
+export function formatSlipDifference(
+  { t, formatCents, formatSignedCents }: Locale,
+  figure: SlipDifference,
+) {
+  const isTime = figure.field === 'workedMinutes';
+  const formatValue = isTime ? formatDuration : formatCents;
+  return {
+    label: figure.ruleName ?? t(`slip.fields.${figure.field}`),
+    slip: formatValue(figure.slipValue),
+    calculated: formatValue(figure.calculatedValue),
+    difference: isTime
+      ? formatSignedDuration(figure.difference)
+      : formatSignedCents(figure.difference),
+  };
+}
+
+function describeCause(
+  locale: Locale,
+  profile: Profile,
+  cause: SlipCause,
+  missingCents: number,
+): string {
+  const { t } = locale;
+  switch (cause.type) {
+    case 'rounding':
+      return t('slip.causes.rounding');
+    case 'missingShift':
+    case 'missingShiftAllowances': {
+      const shiftTypes = profile.shiftTypes.filter(({ id }) =>
+        cause.shifts.some(({ shiftTypeId }) => shiftTypeId === id),
+      );
+      const sentence = t(`slip.causes.${missingCents > 0 ? cause.type : 'missingHours'}`, {
+        amount: locale.formatCents(missingCents),
+        shift: shiftTypes.map(({ name }) => name).join('/'),
+      });
+      const dates = cause.shifts.map(({ date }) => formatMonthDay(date.slice(5))).join(', ');
+      return `${sentence} ${t('slip.causes.candidateDates', { dates })}`;
+    }
+    case 'allowanceDelay':
+      return cause.delayMonthCount === 0
+        ? t('slip.causes.noDelay')
+        : t('slip.causes.allowanceDelay', { count: cause.delayMonthCount });
+    case 'taxClass':
+      return t('slip.causes.taxClass', { taxClass: cause.taxClass });
+    case 'childlessSurcharge':
+      return t(cause.isCharged ? 'slip.causes.withSurcharge' : 'slip.causes.withoutSurcharge');
+    case 'healthExtraRate':
+      return t('slip.causes.healthExtraRate', { percent: locale.formatPercent(cause.percent) });
+  }
+}
+
+export function describeVerdict(
+  locale: Locale,
+  profile: Profile,
+  { verdict, differences }: SlipDiagnosis,
+): string {
+  const { t } = locale;
+  if (verdict.type === 'match') return t('slip.match');
+  if (verdict.type === 'incomplete')
+    return t('slip.incomplete', { months: verdict.months.map(locale.formatMonth).join(', ') });
+  const missingCents = -(
+    differences.find(({ field }) => field === 'totalGrossCents')?.difference ?? 0
+  );
+  const cause = verdict.cause
+    ? describeCause(locale, profile, verdict.cause, missingCents)
+    : t('slip.noCause');
+  return `${t('slip.firstDifference', { label: formatSlipDifference(locale, verdict.firstDifference).label })} ${cause}`;
+}
