@@ -1,0 +1,43 @@
+import { useAppEnvironment } from '@/context/AppContext';
+import { getActivePayroll, useToday } from '@/context/selectors';
+import { serializeBackup } from '@/formats/backup';
+import { serializeIcs } from '@/formats/ics';
+import { buildDaysExport } from '@/formats/reports/buildReport';
+import { serializeCsv } from '@/formats/reports/csv';
+import { useLocale } from '@/locales/LocaleContext';
+import { serializeRawRows } from '@/store/storedData';
+
+import { useSharing } from '../reports/useSharing';
+
+export function useDataExports() {
+  const locale = useLocale();
+  const { dataStore, services } = useAppEnvironment();
+  const today = useToday();
+  const { shareText } = useSharing();
+  const getFileName = (kind: 'backup' | 'days' | 'shifts' | 'raw') =>
+    `Schichtwert-${locale.t(`backup.fileNames.${kind}`)}-${today}`;
+  const getPayroll = () => getActivePayroll(dataStore.getState());
+
+  async function exportBackup() {
+    const { appState, profiles, recordBackup } = dataStore.getState();
+    const text = serializeBackup({
+      exportDate: today,
+      settings: appState.settings,
+      profiles: Object.values(profiles),
+    });
+    if (await shareText(getFileName('backup'), 'json', text)) recordBackup(today);
+  }
+
+  return {
+    exportBackup,
+    exportDays: () =>
+      shareText(
+        getFileName('days'),
+        'csv',
+        serializeCsv(locale, buildDaysExport(locale, getPayroll())),
+      ),
+    exportShifts: () =>
+      shareText(getFileName('shifts'), 'ics', serializeIcs(getPayroll().profile, today)),
+    exportRawRows: () => shareText(getFileName('raw'), 'json', serializeRawRows(services.storage)),
+  };
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import type { ShiftType } from '@/domain/model/shift';
+import { Text } from '@/ui/Text';
+import { RADIUS } from '@/ui/theme/theme';
+
+/** A longer code needs the smaller type to fit a calendar cell. */
+const MAX_LARGE_CODE_LENGTH = 2;
+
+export function ShiftBadge({ shiftType }: { shiftType: ShiftType }) {
+  const { code, textColor, backgroundColor } = shiftType;
+  return (
+    <View
+      style={{
+        minWidth: 28,
+        minHeight: 22,
+        paddingHorizontal: 1,
+        justifyContent: 'center',
+        borderRadius: RADIUS.tag,
+        backgroundColor,
+      }}
+    >
+      <Text
+        fitsLine
+        variant={code.length > MAX_LARGE_CODE_LENGTH ? 'microStrong' : 'figure'}
+        align="center"
+        style={{ color: textColor }}
+      >
+        {code}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '@/context/navigation';
+import type { HelpTopic } from '@/locales/help';
+import { useLocale } from '@/locales/LocaleContext';
+import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme/theme';
+
+import { SaveFailureBanner } from '../backup/SaveFailureBanner';
+import { HelpButton } from '../help/HelpButton';
+
+interface Props {
+  title: string;
+  helpTopic?: HelpTopic;
+  /** Icon buttons for the header. */
+  actions?: ReactNode;
+  footer?: ReactNode;
+  isModal?: boolean;
+  scrolls?: boolean;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** A screen of the stack, with its title, its way back and its help page. */
+export function Page({ title, helpTopic, actions, isModal, onBack, ...screenProps }: Props) {
+  const { t } = useLocale();
+  const navigation = useAppNavigation();
+  const header = (
+    <>
+      <Header>
+        <IconButton
+          icon={isModal ? 'close' : 'arrow_back'}
+          label={t(isModal ? 'common.close' : 'common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+        <Text
+          grows
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          style={{ marginLeft: SPACE.tiny }}
+        >
+          {title}
+        </Text>
+        {actions}
+        {helpTopic && <HelpButton topic={helpTopic} subject={title} />}
+      </Header>
+      <SaveFailureBanner />
+    </>
+  );
+  return <Screen header={header} {...screenProps} />;
+}

@@ -1,0 +1,83 @@
+import { FormProvider } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useServices } from '@/context/AppContext';
+import { useCurrentMonth } from '@/context/selectors';
+import { getFirstUsedMonth } from '@/domain/edits/ruleEdits';
+import { getFirstDate, LAST_DATE } from '@/domain/model/dates';
+import { dateSchema } from '@/domain/model/fields';
+import { getInForce } from '@/domain/model/history';
+import type { Profile } from '@/domain/model/profile';
+import { buildPreset } from '@/domain/presets/buildPreset';
+import { applyPreset, type PresetRuleName } from '@/domain/presets/preset';
+import {
+  presetAnswersSchema,
+  type PresetId,
+  suggestPresetAnswers,
+} from '@/domain/presets/presetAnswers';
+import { useLocale } from '@/locales/LocaleContext';
+
+import { DateField } from '../form/DateField';
+import { SubmitButton } from '../form/SubmitButton';
+import { useSchemaForm } from '../form/useSchemaForm';
+import { Page } from '../page/Page';
+import { PresetFields } from './PresetFields';
+import { PresetPreview } from './PresetPreview';
+
+const formSchema = presetAnswersSchema.and(z.object({ startDate: dateSchema.optional() }));
+
+interface Props {
+  presetId: PresetId;
+  /** A stored profile, or the draft of the first run. */
+  profile: Profile;
+  onApply: (profile: Profile) => void;
+  onBack: () => void;
+}
+
+export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
+  const { t } = useLocale();
+  const { createId } = useServices();
+  const currentMonth = useCurrentMonth();
+  const hasPastMonths = getFirstUsedMonth(profile) < currentMonth;
+  const getRuleName = (nameKey: PresetRuleName) => t(`presets.ruleNames.${nameKey}`);
+  const form = useSchemaForm(formSchema, {
+    ...suggestPresetAnswers(
+      presetId,
+      getInForce(profile.contractTerms, LAST_DATE),
+      profile.payRates.at(-1),
+    ),
+    startDate: hasPastMonths ? getFirstDate(currentMonth) : undefined,
+  });
+
+  function applyAnswers(answers: z.infer<typeof formSchema>) {
+    onApply(
+      applyPreset(profile, buildPreset(answers), {
+        startDate: answers.startDate,
+        createId,
+        getRuleName,
+      }),
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={t(`presets.names.${presetId}`)}
+        helpTopic="presets"
+        onBack={onBack}
+        footer={<SubmitButton form={form} label={t('presets.apply')} onSubmit={applyAnswers} />}
+      >
+        <PresetFields presetId={presetId} />
+        {hasPastMonths && (
+          <DateField
+            name="startDate"
+            label={t('common.validFrom')}
+            hint={t('presets.startDateHint')}
+            placeholder={t('common.fromBeginning')}
+          />
+        )}
+        <PresetPreview profile={profile} getRuleName={getRuleName} />
+      </Page>
+    </FormProvider>
+  );
+}

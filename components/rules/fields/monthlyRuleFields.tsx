@@ -1,0 +1,87 @@
+import { VBL_RATES } from '@/domain/presets/publicSectorPreset';
+import { useLocale } from '@/locales/LocaleContext';
+import { Chip, ChipRow } from '@/ui/Chip';
+
+import { SwitchField } from '../../form/choiceFields';
+import { AmountField, PercentField } from '../../form/typedFields';
+import { useSetFieldValues } from '../../form/useField';
+import { RefundField } from './sharedFields';
+
+const VBL_REGIONS = ['vblWest', 'vblEast'] as const;
+const PENSION_PERCENT_FIELDS = [
+  'employeeLevyPercent',
+  'employerLevyPercent',
+  'employeeFundedPercent',
+  'employerFundedPercent',
+] as const;
+
+export function MonthlyAmountField() {
+  const { t } = useLocale();
+  return <AmountField name="amountCents" label={t('rules.fields.amountPerMonth')} />;
+}
+
+export function MonthlyAllowanceFields() {
+  return (
+    <>
+      <MonthlyAmountField />
+      <RefundField />
+    </>
+  );
+}
+
+export function CommissionFields() {
+  const { t } = useLocale();
+  return (
+    <>
+      <PercentField
+        name="percent"
+        label={t('rules.fields.commissionPercent')}
+        hint={t('rules.fields.commissionHint')}
+      />
+      <SwitchField name="isOneTime" label={t('rules.fields.isOneTime')} />
+    </>
+  );
+}
+
+export function AssetBuildingFields() {
+  const { t } = useLocale();
+  return (
+    <>
+      <AmountField name="amountCents" label={t('rules.fields.saving')} />
+      <AmountField name="employerCents" label={t('rules.fields.employerShare')} />
+    </>
+  );
+}
+
+export function CompanyPensionFields() {
+  const { t } = useLocale();
+  return (
+    <>
+      <AmountField name="amountCents" label={t('rules.fields.convertedAmount')} />
+      <PercentField name="employerPercent" label={t('rules.fields.employerPercent')} />
+    </>
+  );
+}
+
+export function PublicSectorPensionFields() {
+  const { t } = useLocale();
+  const setFieldValues = useSetFieldValues();
+  return (
+    <>
+      <ChipRow>
+        {VBL_REGIONS.map((region) => (
+          <Chip
+            key={region}
+            icon="download"
+            label={t(`presets.pensions.${region}`)}
+            onPress={() => setFieldValues(VBL_RATES[region])}
+          />
+        ))}
+      </ChipRow>
+      {PENSION_PERCENT_FIELDS.map((name) => (
+        <PercentField key={name} name={name} label={t(`rules.fields.${name}`)} />
+      ))}
+      <AmountField name="flatTaxCapCents" label={t('rules.fields.flatTaxCap')} />
+    </>
+  );
+}

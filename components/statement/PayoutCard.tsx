@@ -1,0 +1,38 @@
+import type { Statement } from '@/domain/statement/statement';
+import { useLocale } from '@/locales/LocaleContext';
+import { Card } from '@/ui/Card';
+import { SplitBar } from '@/ui/SplitBar';
+import { Stack } from '@/ui/Stack';
+import { Caption, Text } from '@/ui/Text';
+
+export function PayoutCard({ statement }: { statement: Statement }) {
+  const { t, formatCents } = useLocale();
+  const { payoutCents, netCents, taxCents, contributionCents, totalGrossCents } = statement;
+  const createPart = (label: string, cents: number) => ({
+    label,
+    value: cents,
+    text: formatCents(cents),
+  });
+  return (
+    <Card surface="card">
+      <Stack accessible gap={0}>
+        <Text variant="section" tone="accent">
+          {t(payoutCents < 0 ? 'statement.owed' : 'calendar.payout')}
+        </Text>
+        <Text fitsLine variant="headline" tone={payoutCents < 0 ? 'negative' : 'text'}>
+          {formatCents(Math.abs(payoutCents))}
+        </Text>
+        <Caption>{t('statement.fromGross', { amount: formatCents(totalGrossCents) })}</Caption>
+      </Stack>
+      {totalGrossCents > 0 && (
+        <SplitBar
+          parts={[
+            { ...createPart(t('statement.net'), netCents), color: 'accent' },
+            { ...createPart(t('statement.taxes'), taxCents), color: 'text' },
+            { ...createPart(t('statement.contributions'), contributionCents), color: 'outline' },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}
