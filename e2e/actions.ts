@@ -1,0 +1,30 @@
+function findControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export function press(page, name, role = 'button') {
+  return findControl(page, role, name).click();
+}
+
+export function select(page, name) {
+  return press(page, name, 'radio');
+}
+
+export function fillField(page, label, text) {
+  return findControl(page, 'textbox', label).fill(text);
+}
+
+export async function openMenuEntry(page, name) {
+  await press(page, 'Menü öffnen');
+  await press(page, name);
+}
+
+export function hideDevMenu(page) {
+  return page.addStyleTag({ content: '[data-testid="devMenu"] { display: none; }' });
+}
+
+export async function loadDemoProfile(page, name) {
+  await press(page, 'DEV');
+  await press(page, `Demo: ${name}`);
+  await hideDevMenu(page);
+}
