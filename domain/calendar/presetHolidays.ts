@@ -94,19 +94,20 @@ const HOLIDAY_LAWS: HolidayLaw[] = [
   { id: 'uprisingDay', states: ['BE'], appliesIn: (year) => year === 2028 },
 ];
 
-function getHolidayDate(id: HolidayId, year: number): IsoDate {
+function getHolidayDate(id: HolidayId, year: number, easterSunday: IsoDate): IsoDate {
   const definition = HOLIDAY_DATES[id];
   if (typeof definition === 'string') return `${year}-${definition}`;
-  if (typeof definition === 'number') return addDays(getEasterSunday(year), definition);
+  if (typeof definition === 'number') return addDays(easterSunday, definition);
   return definition(year);
 }
 
 export function listPresetHolidays(state: State, year: number): PresetHoliday[] {
+  const easterSunday = getEasterSunday(year);
   return HOLIDAY_LAWS.filter(
     (law) => law.states.includes(state) && (law.appliesIn?.(year) ?? true),
   ).map((law) => ({
     presetId: law.id,
-    date: getHolidayDate(law.id, year),
+    date: getHolidayDate(law.id, year, easterSunday),
     isActive: law.regional !== 'few',
     isRegional: law.regional !== undefined,
   }));

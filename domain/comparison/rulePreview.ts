@@ -20,7 +20,7 @@ export interface RulePreview {
     /** What is left of one-time pay after taxes and contributions. */
     netCents?: number;
   };
-  /** A shift that the rule pays for. */
+  /** The day of that month on which the rule pays for the most minutes. */
   example?: DayEarnings;
 }
 
@@ -75,7 +75,8 @@ export function previewRule(stored: Payroll, rule: Rule, today: IsoDate): RulePr
   );
   const payment = findPayment(payroll, rule.id, getMonth(today));
   if (!isShiftRule(rule)) return { payment };
-  const date = payment?.lines[0]?.days[0]?.date;
+  const days = payment?.lines.flatMap((line) => line.days) ?? [];
+  const date = days.sort((left, right) => right.quantity - left.quantity)[0]?.date;
   return {
     payment,
     example: date

@@ -32,8 +32,17 @@ export interface WhatIfResult {
   paidOutOutcome?: WhatIfOutcome;
 }
 
+function listComparedMonths(firstMonth: IsoMonth): IsoMonth[] {
+  return listMonths(firstMonth, addMonths(firstMonth, COMPARED_MONTH_COUNT - 1));
+}
+
+/** Calculates the unchanged statements in advance. Every what-if from `month` then shares them. */
+export function prepareWhatIf(payroll: Payroll, month: IsoMonth): void {
+  listComparedMonths(month).forEach(payroll.getStatement);
+}
+
 function compareYear(payroll: Payroll, changed: Payroll, firstMonth: IsoMonth): WhatIfOutcome {
-  const months = listMonths(firstMonth, addMonths(firstMonth, COMPARED_MONTH_COUNT - 1))
+  const months = listComparedMonths(firstMonth)
     .map((month) => ({
       month,
       difference: subtractPayTotals(changed.getStatement(month), payroll.getStatement(month)),

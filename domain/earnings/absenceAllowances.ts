@@ -1,23 +1,18 @@
 /** Allowances continue during vacation (BUrlG § 11) and sickness (EFZG § 4), fully taxable. */
-import type { Timesheet } from '../accounts/timesheet';
 import { divideAndRound, sumBy } from '../model/arithmetic';
 import { addMonths, type IsoMonth, listMonths } from '../model/dates';
 import { isPaidSickOrLeave, type PaidDay } from './basePay';
 import { calculateDaysCents, createLine, type Line, sumAmounts, sumQuantities } from './line';
+import type { WorkSource } from './monthWork';
 import { calculatePlannedAllowances } from './shiftAllowances';
 
 const AVERAGE_MONTH_COUNT = 3;
-
-export interface AllowanceSource extends Timesheet {
-  /** Returns the shift-rule lines earned by work in `month`. */
-  getShiftAllowances: (month: IsoMonth) => Line[];
-}
 
 type AbsenceKind = 'vacationAllowance' | 'sickAllowance';
 
 /** Returns undefined when no day was worked in the previous months. */
 function createAverageLine(
-  source: AllowanceSource,
+  source: WorkSource,
   month: IsoMonth,
   kind: AbsenceKind,
   absentDays: readonly PaidDay[],
@@ -29,7 +24,9 @@ function createAverageLine(
       source.getMonthTime(earlierMonth).days.filter((day) => day.workedMinutes > 0).length,
   );
   if (workedDayCount === 0) return undefined;
-  const totalCents = sumAmounts(months.flatMap(source.getShiftAllowances));
+  const totalCents = sumBy(months, (earlierMonth) =>
+    sumAmounts(source.getMonthWork(earlierMonth).shiftLines),
+  );
   const dailyCents = divideAndRound(totalCents, workedDayCount);
   const days = absentDays.map(({ day }) => ({
     date: day.date,
@@ -44,11 +41,12 @@ function createAverageLine(
 }
 
 function calculateLines(
-  source: AllowanceSource,
+  source: WorkSource,
   month: IsoMonth,
   kind: AbsenceKind,
   absentDays: readonly PaidDay[],
 ): Line[] {
+  if (absentDays.length === 0) return [];
   const getMethod = ({ day }: PaidDay) => day.terms[`${kind}Method`];
   const averageDays = absentDays.filter((absentDay) => getMethod(absentDay) === 'average');
   const averageLine =
@@ -59,8 +57,10 @@ function calculateLines(
         getMethod(absentDay) === 'planned' || (getMethod(absentDay) === 'average' && !averageLine),
     )
     .filter(({ day }) => day.status !== 'halfVacation');
-  const plannedLines =
-    plannedDays.length > 0 ? calculatePlannedAllowances(source, month, plannedDays) : [];
+  const { shifts } = source.getMonthWork(month);
+  const plannedLines = calculatePlannedAllowances(
+    plannedDays.flatMap(({ day }) => shifts.filter((shift) => shift.day === day)),
+  );
   return [
     ...(averageLine ? [averageLine] : []),
     ...plannedLines.map(({ name, amountCents, formula, days }) =>
@@ -69,11 +69,8 @@ function calculateLines(
   ];
 }
 
-export function calculateAbsenceAllowances(
-  source: AllowanceSource,
-  month: IsoMonth,
-  paidDays: readonly PaidDay[],
-): Line[] {
+export function calculateAbsenceAllowances(source: WorkSource, month: IsoMonth): Line[] {
+  const { paidDays } = source.getMonthWork(month);
   const vacationDays = paidDays.filter(({ day }) => day.vacationDayCount > 0);
   const sickDays = paidDays.filter(({ day }) => day.creditedMinutes > 0 && isPaidSickOrLeave(day));
   return [

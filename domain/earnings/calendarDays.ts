@@ -2,12 +2,10 @@ import type { Timesheet } from '../accounts/timesheet';
 import { getEasterSunday, WHIT_SUNDAY_OFFSET_DAYS } from '../calendar/presetHolidays';
 import {
   addDays,
-  type EpochDay,
   getMonthRange,
   getWeekday,
   getYear,
   type IsoMonth,
-  listDatesInMonth,
   toEpochDay,
 } from '../model/dates';
 import type { MovableFeast } from '../model/rules/shiftRules';
@@ -22,20 +20,25 @@ export interface CalendarDay {
   isStatutoryHoliday: boolean;
 }
 
-export type CalendarDayLookup = (epochDay: EpochDay) => CalendarDay;
-
 const FEASTS_BY_EASTER_OFFSET = new Map<number, MovableFeast>([
   [0, 'easterSunday'],
   [WHIT_SUNDAY_OFFSET_DAYS, 'whitSunday'],
 ]);
 
-/** Covers `month` and one day on either side, which is as far as its shifts and rules reach. */
-export function createCalendarDayLookup(timesheet: Timesheet, month: IsoMonth): CalendarDayLookup {
+/**
+ * Lists the days of `month` and one on either side, which is as far as its shifts and rules reach.
+ * A day of the month is therefore its own index.
+ */
+export function listCalendarDays(timesheet: Timesheet, month: IsoMonth): CalendarDay[] {
   const { startDate, endDate } = getMonthRange(month);
   const firstEpochDay = toEpochDay(startDate) - 1;
   const easterEpochDay = toEpochDay(getEasterSunday(getYear(month)));
-  const dates = [addDays(startDate, -1), ...listDatesInMonth(month), addDays(endDate, 1)];
-  const calendarDays = dates.map((date, index): CalendarDay => {
+  const dates = [
+    addDays(startDate, -1),
+    ...timesheet.getMonthTime(month).days.map(({ date }) => date),
+    addDays(endDate, 1),
+  ];
+  return dates.map((date, index) => {
     const holiday = timesheet.findHoliday(date);
     return {
       weekday: getWeekday(firstEpochDay + index),
@@ -45,10 +48,4 @@ export function createCalendarDayLookup(timesheet: Timesheet, month: IsoMonth): 
       isStatutoryHoliday: holiday !== undefined && holiday.source !== 'custom',
     };
   });
-  return (epochDay) => {
-    const calendarDay = calendarDays[epochDay - firstEpochDay];
-    if (!calendarDay)
-      throw new RangeError(`epochDay ${epochDay} is not in or next to month ${month}`);
-    return calendarDay;
-  };
 }

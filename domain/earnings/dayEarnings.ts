@@ -1,8 +1,6 @@
 import { getMonth, type IsoDate } from '../model/dates';
-import { listPaidDays } from './basePay';
 import type { EarningsSource } from './earnings';
 import { createLine, type Line, priceDays, priceMinutes } from './line';
-import { segmentShifts } from './shiftAllowances';
 import type { SegmentedShift } from './shiftSegments';
 
 export interface DayEarnings {
@@ -28,14 +26,14 @@ export function listDayShares(lines: readonly Line[], date: IsoDate): Line[] {
 export function calculateDayEarnings(source: EarningsSource, date: IsoDate): DayEarnings {
   const month = getMonth(date);
   const { baseLines, allowanceLines, otherPayLines, afterNetLines } = source.getEarnings(month);
-  const workedDays = listPaidDays(source, month).filter(
-    ({ day }) => day.date === date && day.workedMinutes > 0,
-  );
+
   return {
     lines: listDayShares(
       [...baseLines, ...allowanceLines, ...otherPayLines, ...afterNetLines],
       date,
     ),
-    shifts: segmentShifts(source, month, workedDays),
+    shifts: source
+      .getMonthWork(month)
+      .shifts.filter(({ day }) => day.date === date && day.workedMinutes > 0),
   };
 }

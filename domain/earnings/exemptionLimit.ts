@@ -1,8 +1,8 @@
 /** The tax-free limit for night, Sunday and holiday work (EStG § 3b), as a percent of the base wage. */
-import { type EpochDay, MINUTES_PER_DAY, SUNDAY } from '../model/dates';
+import { MINUTES_PER_DAY, SUNDAY } from '../model/dates';
 import { FOUR_AM, isInWindow, LAST_MINUTE_OF_DAY } from '../model/rules/shiftRules';
 import type { TaxTable } from '../tax/taxTables';
-import type { CalendarDay, CalendarDayLookup } from './calendarDays';
+import type { CalendarDay } from './calendarDays';
 
 type Exemptions = TaxTable['exemptions'];
 
@@ -29,23 +29,24 @@ function getDayPercent(exemptions: Exemptions, day: CalendarDay, timeOfDay: numb
   return day.weekday === SUNDAY ? exemptions.sundayPercent : 0;
 }
 
-/** Returns the night part plus the highest day part for `minute` of a shift on `startEpochDay`. */
+/** Returns the night part plus the highest day part for `minute` of a shift on `dayOfMonth`. */
 export function getLimitPercent(
   exemptions: Exemptions,
-  getCalendarDay: CalendarDayLookup,
-  startEpochDay: EpochDay,
+  calendarDays: readonly CalendarDay[],
+  dayOfMonth: number,
   minute: number,
 ): number {
+  const startDay = calendarDays[dayOfMonth];
+  const day = minute < MINUTES_PER_DAY ? startDay : calendarDays[dayOfMonth + 1];
+  if (!startDay || !day)
+    throw new RangeError(`dayOfMonth must be a day of the month, received ${dayOfMonth}`);
   const timeOfDay = minute % MINUTES_PER_DAY;
-  const day = getCalendarDay(startEpochDay + Math.floor(minute / MINUTES_PER_DAY));
   const dayPercent = getDayPercent(exemptions, day, timeOfDay);
   if (isCoreNight(minute)) {
-    const continuedPercent = getDayPercent(
-      exemptions,
-      getCalendarDay(startEpochDay),
-      LAST_MINUTE_OF_DAY,
+    return (
+      exemptions.coreNightPercent +
+      Math.max(dayPercent, getDayPercent(exemptions, startDay, LAST_MINUTE_OF_DAY))
     );
-    return exemptions.coreNightPercent + Math.max(dayPercent, continuedPercent);
   }
   return (isInWindow(timeOfDay, STATUTORY_NIGHT) ? exemptions.nightPercent : 0) + dayPercent;
 }

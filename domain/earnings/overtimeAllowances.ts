@@ -13,7 +13,7 @@ import { getMonthEndTerms } from '../model/profile';
 import { isRuleActive } from '../model/rules/ruleBase';
 import type { OvertimeRule } from '../model/rules/shiftRules';
 import { createRuleLine, type Line, priceMinutes } from './line';
-import { getPercentHourlyAmount, type PayTerms } from './rates';
+import { findMonthEndPayTerms, getPercentHourlyAmount } from './rates';
 
 interface OvertimePeriod {
   /** The last day of a daily or weekly period. */
@@ -54,15 +54,12 @@ function getTierEndMinutes(rules: readonly OvertimeRule[], rule: OvertimeRule): 
   return Math.min(...strongerRules.map(({ thresholdMinutes = 0 }) => thresholdMinutes));
 }
 
-export function calculateOvertimeAllowances(
-  timesheet: Timesheet,
-  month: IsoMonth,
-  payTerms: PayTerms,
-): Line[] {
+export function calculateOvertimeAllowances(timesheet: Timesheet, month: IsoMonth): Line[] {
   const rules = timesheet.profile.rules
     .filter((rule) => rule.kind === 'overtime')
     .filter((rule) => isRuleActive(rule, getLastDate(month)));
-  if (rules.length === 0) return [];
+  const payTerms = findMonthEndPayTerms(timesheet.profile, month);
+  if (rules.length === 0 || !payTerms) return [];
 
   const periods = listOvertimePeriods(timesheet, month);
   return rules.map((rule) => {

@@ -1,13 +1,10 @@
 /** Turns segmented shifts into one line per rule and rate, with its tax-free share. */
-import type { Timesheet } from '../accounts/timesheet';
 import { calculateTimeCents, sumBy, toHundredths } from '../model/arithmetic';
 import { groupBy } from '../model/collections';
-import type { IsoDate, IsoMonth } from '../model/dates';
-import { isShiftRule } from '../model/rules/rule';
-import { isExemptKind } from '../model/rules/shiftRules';
-import { selectTaxTable, type TaxTable } from '../tax/taxTables';
-import type { PaidDay } from './basePay';
-import { type CalendarDayLookup, createCalendarDayLookup } from './calendarDays';
+import type { IsoDate } from '../model/dates';
+import { isExemptKind, type ShiftRule } from '../model/rules/shiftRules';
+import type { TaxTable } from '../tax/taxTables';
+import type { CalendarDay } from './calendarDays';
 import { getLimitPercent } from './exemptionLimit';
 import {
   createRuleLine,
@@ -18,7 +15,7 @@ import {
   sumQuantities,
 } from './line';
 import { getBaseWageCents } from './rates';
-import { createShiftSegmenter, type RulePayment, type SegmentedShift } from './shiftSegments';
+import type { RulePayment, SegmentedShift } from './shiftSegments';
 
 /** What one rule pays for one segment. Excesses are minutes × micro-euros an hour. */
 interface Portion {
@@ -30,7 +27,8 @@ interface Portion {
 
 interface ExemptionContext {
   exemptions: TaxTable['exemptions'];
-  getCalendarDay: CalendarDayLookup;
+  calendarDays: readonly CalendarDay[];
+  /** The month's regular supplements, which raise the base wage. */
   supplementCents: number;
 }
 
@@ -43,10 +41,10 @@ function listPortions(
   isIncluded: (payment: RulePayment) => boolean,
 ): Portion[] {
   const portions: Portion[] = [];
-  for (const { date, segments } of shifts) {
+  for (const { day, segments } of shifts) {
     for (const { start, end, payments } of segments) {
       for (const payment of payments) {
-        if (isIncluded(payment)) portions.push({ date, minutes: end - start, payment });
+        if (isIncluded(payment)) portions.push({ date: day.date, minutes: end - start, payment });
       }
     }
   }
@@ -54,26 +52,32 @@ function listPortions(
 }
 
 /** Rules that share a segment use up its limit in list order. A break has no limit. */
-function listExemptPortions(shift: SegmentedShift, context: ExemptionContext): Portion[] {
-  const { exemptions, getCalendarDay, supplementCents } = context;
-  const portions: Portion[] = [];
-  for (const { start, end, isBreak, payments } of shift.segments) {
-    if (payments.length === 0) continue;
+function appendExemptPortions(
+  portions: Portion[],
+  shift: SegmentedShift,
+  context: ExemptionContext,
+): void {
+  const { exemptions, calendarDays, supplementCents } = context;
+  const paidSegments = shift.segments.filter(({ payments }) => payments.length > 0);
+  const baseWageCents = getBaseWageCents(shift.payTerms, supplementCents);
+  const taxWageCents = Math.min(baseWageCents, toHundredths(exemptions.taxBaseWageCap));
+  const contributionWageCents = Math.min(
+    baseWageCents,
+    toHundredths(exemptions.contributionBaseWageCap),
+  );
+  for (const { start, end, isBreak, payments } of paidSegments) {
     const minutes = end - start;
-    const baseWageCents = getBaseWageCents(shift.payTerms, supplementCents);
     const limitBasisPoints = isBreak
       ? 0
-      : toHundredths(getLimitPercent(exemptions, getCalendarDay, shift.epochDay, start));
-    let taxLimit =
-      limitBasisPoints * Math.min(baseWageCents, toHundredths(exemptions.taxBaseWageCap));
-    let contributionLimit =
-      limitBasisPoints * Math.min(baseWageCents, toHundredths(exemptions.contributionBaseWageCap));
+      : toHundredths(getLimitPercent(exemptions, calendarDays, shift.dayOfMonth, start));
+    let taxLimit = limitBasisPoints * taxWageCents;
+    let contributionLimit = limitBasisPoints * contributionWageCents;
     for (const payment of payments.filter(isExempt)) {
       const { hourlyMicroEuros } = payment.amount;
       const taxExcess = minutes * Math.max(hourlyMicroEuros - taxLimit, 0);
       const contributionExcess = minutes * Math.max(hourlyMicroEuros - contributionLimit, 0);
       portions.push({
-        date: shift.date,
+        date: shift.day.date,
         minutes,
         payment,
         exemption: { baseWageCents, taxExcess, contributionExcess },
@@ -82,7 +86,6 @@ function listExemptPortions(shift: SegmentedShift, context: ExemptionContext): P
       contributionLimit = Math.max(contributionLimit - hourlyMicroEuros, 0);
     }
   }
-  return portions;
 }
 
 /** `portions` are in date order. */
@@ -126,60 +129,26 @@ function createAllowanceLines(portions: readonly Portion[]): Line[] {
     .map(createAllowanceLine);
 }
 
-function segmentDays(
-  timesheet: Timesheet,
-  paidDays: readonly PaidDay[],
-  getCalendarDay: CalendarDayLookup,
-): SegmentedShift[] {
-  const segmentShift = createShiftSegmenter(
-    timesheet.profile.rules.filter(isShiftRule),
-    getCalendarDay,
-  );
-  return paidDays.flatMap(({ day, payTerms }) =>
-    day.shifts.map((shift) => segmentShift(day.date, shift, payTerms)),
-  );
+/** Returns what the planned shifts of absent days would have earned. None of it is tax-free. */
+export function calculatePlannedAllowances(plannedShifts: readonly SegmentedShift[]): Line[] {
+  return createAllowanceLines(listPortions(plannedShifts, () => true));
 }
 
-/** Splits the shifts of `paidDays`, which all lie in `month`. */
-export function segmentShifts(
-  timesheet: Timesheet,
-  month: IsoMonth,
-  paidDays: readonly PaidDay[],
-): SegmentedShift[] {
-  return segmentDays(timesheet, paidDays, createCalendarDayLookup(timesheet, month));
-}
-
-/** Returns what the planned shifts of `absentDays` would have earned. None of it is tax-free. */
-export function calculatePlannedAllowances(
-  timesheet: Timesheet,
-  month: IsoMonth,
-  absentDays: readonly PaidDay[],
-): Line[] {
-  return createAllowanceLines(
-    listPortions(segmentShifts(timesheet, month, absentDays), () => true),
-  );
-}
-
-/** `monthlySupplementCents` is the part of the base wage that daily and monthly rules pay. */
+/** Lists the lines in the order of `rules`. Those that are never exempt add to the base wage. */
 export function calculateShiftAllowances(
-  timesheet: Timesheet,
-  month: IsoMonth,
-  workedDays: readonly PaidDay[],
-  monthlySupplementCents: number,
+  rules: readonly ShiftRule[],
+  workedShifts: readonly SegmentedShift[],
+  context: ExemptionContext,
 ): Line[] {
-  const { rules, taxYear } = timesheet.profile;
-  const getCalendarDay = createCalendarDayLookup(timesheet, month);
-  const shifts = segmentDays(timesheet, workedDays, getCalendarDay);
-  const taxableLines = createAllowanceLines(listPortions(shifts, (payment) => !isExempt(payment)));
-  const context = {
-    exemptions: selectTaxTable(month, taxYear).exemptions,
-    getCalendarDay,
-    supplementCents:
-      monthlySupplementCents + sumAmounts(taxableLines.filter(({ kind }) => !isExemptKind(kind))),
-  };
-  const exemptLines = createAllowanceLines(
-    shifts.flatMap((shift) => listExemptPortions(shift, context)),
+  const taxableLines = createAllowanceLines(
+    listPortions(workedShifts, (payment) => !isExempt(payment)),
   );
+  const supplementCents =
+    context.supplementCents + sumAmounts(taxableLines.filter(({ kind }) => !isExemptKind(kind)));
+  const fullContext = { ...context, supplementCents };
+  const exemptPortions: Portion[] = [];
+  for (const shift of workedShifts) appendExemptPortions(exemptPortions, shift, fullContext);
+  const exemptLines = createAllowanceLines(exemptPortions);
   const getRuleIndex = ({ ruleId }: Line) => rules.findIndex(({ id }) => id === ruleId);
   return [...exemptLines, ...taxableLines].sort(
     (left, right) => getRuleIndex(left) - getRuleIndex(right),

@@ -4,19 +4,21 @@
  */
 import { listShiftIntervals, type ShiftInterval } from '../calendar/shiftIntervals';
 import { sumBy } from '../model/arithmetic';
-import { type EpochDay, type IsoDate, MINUTES_PER_DAY, toEpochDay } from '../model/dates';
+import { getDayOfMonth, MINUTES_PER_DAY } from '../model/dates';
 import { appliesToShiftType, isRuleActive } from '../model/rules/ruleBase';
-import {
-  hasDayCondition,
-  isInWindow,
-  LAST_MINUTE_OF_DAY,
-  type ShiftRule,
-} from '../model/rules/shiftRules';
+import type { ShiftRule } from '../model/rules/shiftRules';
 import type { Shift } from '../model/shift';
-import type { CalendarDay, CalendarDayLookup } from './calendarDays';
-import { isCoreNight, STATUTORY_BOUNDARIES } from './exemptionLimit';
+import type { PaidDay } from './basePay';
+import type { CalendarDay } from './calendarDays';
+import { STATUTORY_BOUNDARIES } from './exemptionLimit';
 import type { HourlyAmount } from './line';
 import { getPercentHourlyAmount, type PayTerms, toHourlyAmount } from './rates';
+import {
+  createRuleSchedule,
+  isNearMatchingDay,
+  matchesInterval,
+  type RuleSchedule,
+} from './ruleSchedule';
 
 export interface RulePayment {
   rule: ShiftRule;
@@ -28,24 +30,21 @@ export interface Segment extends ShiftInterval {
   payments: RulePayment[];
 }
 
-export interface SegmentedShift {
-  date: IsoDate;
-  epochDay: EpochDay;
+export interface SegmentedShift extends PaidDay {
+  dayOfMonth: number;
   shift: Shift;
-  payTerms: PayTerms;
   segments: Segment[];
+  hasPayments: boolean;
 }
 
 function listBoundaries(rules: readonly ShiftRule[]): number[] {
-  const ruleTimes = rules.flatMap(({ window, dayStartTime }) => [
-    window?.from ?? 0,
-    window?.to ?? 0,
-    dayStartTime ?? 0,
-  ]);
-  const times = [...new Set([...STATUTORY_BOUNDARIES, ...ruleTimes])].sort(
-    (left, right) => left - right,
-  );
-  return [...times, ...times.map((time) => time + MINUTES_PER_DAY)];
+  const uniqueTimes = new Set(STATUTORY_BOUNDARIES);
+  for (const { window, dayStartTime } of rules) {
+    if (window) uniqueTimes.add(window.from).add(window.to);
+    if (dayStartTime) uniqueTimes.add(dayStartTime);
+  }
+  const times = [...uniqueTimes].sort((left, right) => left - right);
+  return times.concat(times.map((time) => time + MINUTES_PER_DAY));
 }
 
 function splitAtBoundaries(
@@ -55,21 +54,16 @@ function splitAtBoundaries(
   const segments: Segment[] = [];
   for (const { start, end, isBreak } of intervals) {
     let segmentStart = start;
-    for (const boundary of boundaries) {
-      if (boundary >= end) break;
-      if (boundary <= start) continue;
-      segments.push({ start: segmentStart, end: boundary, isBreak, payments: [] });
-      segmentStart = boundary;
+    while (segmentStart < end) {
+      const segmentEnd = Math.min(
+        boundaries.find((boundary) => boundary > segmentStart) ?? end,
+        end,
+      );
+      segments.push({ start: segmentStart, end: segmentEnd, isBreak, payments: [] });
+      segmentStart = segmentEnd;
     }
-    segments.push({ start: segmentStart, end, isBreak, payments: [] });
   }
   return segments;
-}
-
-function matchesDay(rule: ShiftRule, day: CalendarDay): boolean {
-  if (rule.onHoliday && day.isHoliday) return true;
-  if (rule.weekdays?.includes(day.weekday)) return true;
-  return rule.dates?.some((date) => date === day.monthDay || date === day.feast) ?? false;
 }
 
 /** Adds a payment. Among rules that do not stack, it keeps the highest, and the earlier on a tie. */
@@ -97,49 +91,38 @@ function getHourlyAmount(
     : getPercentHourlyAmount(payTerms, percent);
 }
 
-/** Returns a function that splits a shift into segments and decides which of `rules` pay for each. */
-export function createShiftSegmenter(
+function applyRule(schedule: RuleSchedule, segmentedShift: SegmentedShift): void {
+  const { day, dayOfMonth, shift, payTerms, segments } = segmentedShift;
+  const { rule } = schedule;
+  if (!isRuleActive(rule, day.date) || !appliesToShiftType(rule, shift.shiftTypeId)) return;
+  const matches = segments.filter((segment) => matchesInterval(schedule, dayOfMonth, segment));
+  if (matches.length === 0) return;
+  if (rule.minimumMinutes && sumBy(matches, ({ start, end }) => end - start) < rule.minimumMinutes)
+    return;
+  const payment = { rule, amount: getHourlyAmount(rule, payTerms) };
+  for (const segment of matches) addPayment(segment, payment);
+  segmentedShift.hasPayments = true;
+}
+
+/** Splits the worked and planned shifts of one month and decides which of `rules` pay for each segment. */
+export function segmentShifts(
   rules: readonly ShiftRule[],
-  getCalendarDay: CalendarDayLookup,
-) {
+  calendarDays: readonly CalendarDay[],
+  paidDays: readonly PaidDay[],
+): SegmentedShift[] {
   const boundaries = listBoundaries(rules);
-
-  function matchesWindowAndDay(rule: ShiftRule, epochDay: EpochDay, minute: number): boolean {
-    if (rule.window && !isInWindow(minute % MINUTES_PER_DAY, rule.window)) return false;
-    if (!hasDayCondition(rule)) return true;
-    const dayOffset = Math.floor((minute - (rule.dayStartTime ?? 0)) / MINUTES_PER_DAY);
-    return matchesDay(rule, getCalendarDay(epochDay + dayOffset));
-  }
-
-  function matchesSegment(
-    rule: ShiftRule,
-    epochDay: EpochDay,
-    { start, isBreak }: Segment,
-  ): boolean {
-    if (isBreak && !rule.includesBreaks) return false;
-    if (rule.requiresStartBeforeMidnight && start < MINUTES_PER_DAY) return false;
-    if (matchesWindowAndDay(rule, epochDay, start)) return true;
-    return (
-      !!rule.extendsUntil4Am &&
-      isCoreNight(start) &&
-      matchesWindowAndDay(rule, epochDay, LAST_MINUTE_OF_DAY)
-    );
-  }
-
-  return (date: IsoDate, shift: Shift, payTerms: PayTerms): SegmentedShift => {
-    const epochDay = toEpochDay(date);
-    const segments = splitAtBoundaries(listShiftIntervals(date, shift), boundaries);
-    for (const rule of rules) {
-      if (!isRuleActive(rule, date) || !appliesToShiftType(rule, shift.shiftTypeId)) continue;
-      const matches = segments.filter((segment) => matchesSegment(rule, epochDay, segment));
-      if (
-        matches.length === 0 ||
-        sumBy(matches, ({ start, end }) => end - start) < (rule.minimumMinutes ?? 0)
-      )
-        continue;
-      const payment = { rule, amount: getHourlyAmount(rule, payTerms) };
-      for (const segment of matches) addPayment(segment, payment);
+  const schedules = rules.map((rule) => createRuleSchedule(rule, calendarDays));
+  const segmentedShifts: SegmentedShift[] = [];
+  for (const { day, payTerms } of paidDays) {
+    for (const shift of day.shifts) {
+      const dayOfMonth = getDayOfMonth(day.date);
+      const segments = splitAtBoundaries(listShiftIntervals(day.date, shift), boundaries);
+      const segmentedShift = { day, payTerms, dayOfMonth, shift, segments, hasPayments: false };
+      schedules.forEach((schedule) => {
+        if (isNearMatchingDay(schedule, dayOfMonth)) applyRule(schedule, segmentedShift);
+      });
+      segmentedShifts.push(segmentedShift);
     }
-    return { date, epochDay, shift, payTerms, segments };
-  };
+  }
+  return segmentedShifts;
 }

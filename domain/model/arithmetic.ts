@@ -48,7 +48,5 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  let sum = 0;
-  for (const item of items) sum += getValue(item);
-  return sum;
+  return items.reduce((sum, item) => sum + getValue(item), 0);
 }

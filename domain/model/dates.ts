@@ -26,6 +26,8 @@ export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
+const THIRTY_DAY_MONTH_NUMBERS = [4, 6, 9, 11];
+
 export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
@@ -87,7 +89,9 @@ export function getMonday(date: IsoDate): IsoDate {
 }
 
 export function countDaysInMonth(month: IsoMonth): number {
-  return new Date(Date.UTC(getYear(month), getMonthNumber(month), 0)).getUTCDate();
+  const monthNumber = getMonthNumber(month);
+  if (monthNumber === 2) return new Date(Date.UTC(getYear(month), 2, 0)).getUTCDate();
+  return THIRTY_DAY_MONTH_NUMBERS.includes(monthNumber) ? 30 : 31;
 }
 
 export function getFirstDate(month: IsoMonth): IsoDate {
@@ -140,5 +144,5 @@ export function getYearRange(year: number): DateRange {
 
 /** Lists the months of `month`'s year that come before it. */
 export function listEarlierMonthsInYear(month: IsoMonth): IsoMonth[] {
-  return listMonthsInYear(getYear(month)).filter((other) => other < month);
+  return listMonthsInYear(getYear(month)).slice(0, getMonthNumber(month) - 1);
 }

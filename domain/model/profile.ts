@@ -12,6 +12,7 @@ import {
   yearSchema,
 } from './fields';
 import { createHistorySchema, type Dated, getInForce } from './history';
+import { memoize } from './memoize';
 import {
   appointmentTemplateSchema,
   expenseTemplateSchema,
@@ -124,10 +125,16 @@ export function getMonthEndTerms(profile: Profile, month: IsoMonth): ContractTer
   return getInForce(profile.contractTerms, getLastDate(month));
 }
 
+/** Lists the dates of `days`, in no particular order. Each version of `days` is listed only once. */
+export const listStoredDates = memoize(
+  (days: Profile['days']): readonly IsoDate[] => Object.keys(days),
+  new WeakMap(),
+);
+
 /** Returns the earliest date that has a status. */
 export function findFirstStatusDate({ days }: Profile): IsoDate | undefined {
   let firstDate: IsoDate | undefined;
-  for (const date of Object.keys(days)) {
+  for (const date of listStoredDates(days)) {
     if ((firstDate === undefined || date < firstDate) && days[date]?.status) firstDate = date;
   }
   return firstDate;
@@ -136,10 +143,12 @@ export function findFirstStatusDate({ days }: Profile): IsoDate | undefined {
 /** Entries are immutable, so comparing references finds every edited day. */
 export function listChangedDates(before: Profile['days'], after: Profile['days']): IsoDate[] {
   if (before === after) return [];
-  return [
-    ...Object.keys(after).filter((date) => after[date] !== before[date]),
-    ...Object.keys(before).filter((date) => after[date] === undefined),
-  ];
+  const writtenDates = listStoredDates(after).filter((date) => after[date] !== before[date]);
+  const addedCount = writtenDates.filter((date) => !before[date]).length;
+  const hasRemovals = listStoredDates(before).length + addedCount > listStoredDates(after).length;
+  return hasRemovals
+    ? [...writtenDates, ...listStoredDates(before).filter((date) => !after[date])]
+    : writtenDates;
 }
 
 /** Lists the stored days in date order: all of them, or those in `range`. */
@@ -147,7 +156,7 @@ export function listDayEntries(
   { days }: Profile,
   range?: DateRange,
 ): (DayEntry & { date: IsoDate })[] {
-  return Object.keys(days)
+  return listStoredDates(days)
     .filter((date) => !range || isInRange(date, range))
     .sort()
     .map((date) => ({ date, ...days[date] }));
