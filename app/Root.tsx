@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 
@@ -8,6 +7,7 @@ import { useDataStore } from '@/context/AppContext';
 import { useLayout } from '@/context/selectors';
 import { useLocale } from '@/locales/LocaleContext';
 import { DialogProvider } from '@/ui/Dialog';
+import { SheetProvider } from '@/ui/Sheet';
 import { ThemeProvider, useTheme } from '@/ui/theme/ThemeProvider';
 import { ToastHost } from '@/ui/Toast';
 
@@ -24,9 +24,9 @@ function LoadedApp() {
       )}
     >
       <DialogProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Navigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </DialogProvider>
     </ErrorBoundary>
   );

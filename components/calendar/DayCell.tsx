@@ -54,7 +54,7 @@ function DayShifts({
   return (
     <>
       {shifts.map(({ shiftType }, index) => (
-        <ShiftBadge key={index} shiftType={shiftType} />
+        <ShiftBadge key={index} grows shiftType={shiftType} />
       ))}
       {dayDetail === 'hours' && workedMinutes > 0 && (
         <CellNote>{formatDecimalHours(workedMinutes)}</CellNote>

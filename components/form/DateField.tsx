@@ -13,7 +13,7 @@ import { Row, Stack } from '@/ui/Stack';
 
 import { MonthStepper } from '../period/steppers';
 import { ParsedField, type TypedFieldProps } from './ParsedField';
-import { useField } from './useField';
+import { useField, useFieldValue, useSetFieldValues } from './useField';
 
 /** A date field without the picker, for dates far in the past. */
 export function TypedDateField(props: TypedFieldProps) {
@@ -29,7 +29,10 @@ export function TypedDateField(props: TypedFieldProps) {
   );
 }
 
-export function DateField(props: TypedFieldProps) {
+export function DateField({
+  onPick,
+  ...props
+}: TypedFieldProps & { onPick?: (date: IsoDate) => void }) {
   const { t } = useLocale();
   const today = useToday();
   const { value, setValue } = useField<IsoDate>({ name: props.name, label: props.label });
@@ -56,6 +59,7 @@ export function DateField(props: TypedFieldProps) {
             selectedDate={selectedDate}
             onSelect={(date) => {
               setValue(date);
+              onPick?.(date);
               closePicker();
             }}
           />
@@ -68,11 +72,19 @@ export function DateField(props: TypedFieldProps) {
 /** The fields `startDate` and `endDate`. They share a row where both dates fit. */
 export function DateRangeFields({ startLabel }: { startLabel?: string }) {
   const { t } = useLocale();
+  const endDate = dateSchema.safeParse(useFieldValue('endDate')).data;
+  const setFieldValues = useSetFieldValues();
   const style = { flexGrow: 1, flexBasis: 155 };
+
+  /** The end's picker then opens in the month of the start. */
+  function keepEndAfter(startDate: IsoDate) {
+    if (!endDate || endDate < startDate) setFieldValues({ endDate: startDate });
+  }
+
   return (
     <Row wraps align="flex-start">
       <Stack style={style}>
-        <DateField name="startDate" label={startLabel ?? t('common.from')} />
+        <DateField name="startDate" label={startLabel ?? t('common.from')} onPick={keepEndAfter} />
       </Stack>
       <Stack style={style}>
         <DateField name="endDate" label={t('common.until')} />

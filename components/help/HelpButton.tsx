@@ -9,6 +9,7 @@ export function HelpButton({ topic, subject }: { topic: HelpTopic; subject: stri
   return (
     <IconButton
       icon="help"
+      iconSize={20}
       label={t('help.about', { subject })}
       onPress={() => navigation.navigate('HelpPage', { topic })}
     />

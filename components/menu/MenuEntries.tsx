@@ -120,7 +120,7 @@ export function MenuEntries({ month, isVisible, onNavigate }: Props) {
     else navigation.navigate(route);
   });
   return (
-    <Stack grows aria-hidden={!isVisible} style={{ paddingTop: insets.top }}>
+    <Stack grows testID="menu" aria-hidden={!isVisible} style={{ paddingTop: insets.top }}>
       <ScrollView
         contentContainerStyle={{ padding: SPACE.gap, paddingBottom: insets.bottom + SPACE.gap }}
       >

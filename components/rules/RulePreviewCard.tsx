@@ -31,9 +31,6 @@ function PayPreview({ rule }: { rule: Rule }) {
   );
   return (
     <>
-      {example?.shifts.map((shift, index) => (
-        <ShiftTimeline key={index} shift={shift} />
-      ))}
       <Stack gap={0}>
         {example && (
           <ValueRow
@@ -59,6 +56,9 @@ function PayPreview({ rule }: { rule: Rule }) {
           />
         )}
       </Stack>
+      {example?.shifts.map((shift, index) => (
+        <ShiftTimeline key={index} shift={shift} />
+      ))}
     </>
   );
 }

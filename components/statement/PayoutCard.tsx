@@ -6,7 +6,7 @@ import { Stack } from '@/ui/Stack';
 import { Caption, Text } from '@/ui/Text';
 
 export function PayoutCard({ statement }: { statement: Statement }) {
-  const { t, formatCents } = useLocale();
+  const { t, formatCents, formatSignedCents } = useLocale();
   const { payoutCents, netCents, taxCents, contributionCents, totalGrossCents } = statement;
   const createPart = (label: string, cents: number) => ({
     label,
@@ -23,6 +23,11 @@ export function PayoutCard({ statement }: { statement: Statement }) {
           {formatCents(Math.abs(payoutCents))}
         </Text>
         <Caption>{t('statement.fromGross', { amount: formatCents(totalGrossCents) })}</Caption>
+        {payoutCents !== netCents && (
+          <Caption>
+            {t('statement.afterNetSum', { amount: formatSignedCents(payoutCents - netCents) })}
+          </Caption>
+        )}
       </Stack>
       {totalGrossCents > 0 && (
         <SplitBar

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { usePayroll } from '@/context/selectors';
+import { prepareWhatIf } from '@/domain/comparison/whatIf';
 import { type WhatIfChange, whatIfChangeSchema } from '@/domain/comparison/whatIfChange';
 import { getFirstDate, getMonth, type IsoDate } from '@/domain/model/dates';
 
@@ -9,12 +11,15 @@ import { WhatIfFields } from './WhatIfFields';
 import { WhatIfResults } from './WhatIfResults';
 
 export function WhatIfForm({ date }: { date: IsoDate }) {
-  const isWorkedDay = usePayroll().getDayTime(date).workedMinutes > 0;
+  const payroll = usePayroll();
+  const isWorkedDay = payroll.getDayTime(date).workedMinutes > 0;
   const form = useSchemaForm(
     whatIfChangeSchema,
     { type: isWorkedDay ? 'swappedShift' : 'extraShift', date },
     'onChange',
   );
+
+  useEffect(() => prepareWhatIf(payroll, getMonth(date)), [payroll, date]);
 
   /** A lasting change usually starts with a month, unless the user has picked a date. */
   function suggestDate(type: WhatIfChange['type']) {

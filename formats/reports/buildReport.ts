@@ -68,22 +68,22 @@ const buildPayContent: ContentBuilder = (locale, payroll, range) => ({
   columns: createColumns(locale, [
     'month',
     'gross',
+    'net',
+    'payout',
     'taxFree',
     'taxes',
     'contributions',
-    'net',
-    'payout',
   ]),
   rows: listMonthsInRange(range)
     .map(payroll.getStatement)
     .map((statement) => [
       locale.formatMonth(statement.month),
       statement.totalGrossCents,
+      statement.netCents,
+      statement.payoutCents,
       statement.taxFreeCents,
       statement.taxCents,
       statement.contributionCents,
-      statement.netCents,
-      statement.payoutCents,
     ]),
 });
 

@@ -7,6 +7,7 @@ export const payTexts = {
       'Trag deinen Stundenlohn oder dein Gehalt ein, dann siehst du hier deine Auszahlung.',
     owed: 'Du schuldest',
     fromGross: 'bei {{amount}} brutto',
+    afterNetSum: 'und {{amount}} nach dem Netto',
     gross: 'Brutto',
     net: 'Netto',
     taxes: 'Steuern',
@@ -26,7 +27,7 @@ export const payTexts = {
     partlyTaxFree: '{{amount}} steuerfrei',
     fromMonth: 'aus {{month}}',
     taxClass: 'Steuerklasse {{taxClass}}',
-    onOneTimePay: '{{title}} auf Einmalzahlung',
+    onOneTimePay: 'Auf Einmalzahlung',
     continued: {
       vacationAllowance: '{{name}} im Urlaub',
       sickAllowance: '{{name}}, fortgezahlt',

@@ -156,7 +156,7 @@ export const rulesTexts = {
       chemical: 'Nacht 20 %, Sonntag 60 %, Schichtzulage',
       temporaryWork: 'Höchstsätze; es gelten die des Kunden',
       metal: 'Andere Regionen weichen ab',
-      taxFreeMaximum: 'Nacht 25 %, Sonntag 50 %, Feiertag 125 %',
+      taxFreeMaximum: 'Die Höchstsätze nach § 3b EStG',
       noAgreement: 'Der übliche Nachtzuschlag von 25 %',
     },
     agreements: {

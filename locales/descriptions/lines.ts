@@ -1,12 +1,12 @@
 /** Puts a statement line's data into words. Nothing here calculates pay. */
 import type { Formula, Line, PercentShare } from '@/domain/earnings/line';
+import { getMonthNumber } from '@/domain/model/dates';
 
 import { formatDuration } from '../formatting';
 import type { Locale } from '../locale';
 
-export function getLineTitle({ t }: Locale, { kind, name, isOneTime }: Line): string {
-  const kindTitle = t(`statement.kinds.${kind}`);
-  if (!name) return isOneTime ? t('statement.onOneTimePay', { title: kindTitle }) : kindTitle;
+export function getLineTitle({ t }: Locale, { kind, name }: Line): string {
+  if (!name) return t(`statement.kinds.${kind}`);
   return kind === 'vacationAllowance' || kind === 'sickAllowance'
     ? t(`statement.continued.${kind}`, { name })
     : name;
@@ -76,11 +76,15 @@ function describeExemption(
 export function describeLine(locale: Locale, line: Line): string {
   const { formula, earnedMonth } = line;
   return [
+    line.isOneTime && !line.ruleId && locale.t('statement.onOneTimePay'),
     formula.type === 'time' && formula.share && locale.formatPercent(formula.share.percent),
     describeFormula(locale, formula),
     formula.type === 'fixed' && line.days.map(({ date }) => locale.formatShortDay(date)).join(', '),
     describeExemption(locale, line),
-    earnedMonth && locale.t('statement.fromMonth', { month: locale.formatMonth(earnedMonth) }),
+    earnedMonth &&
+      locale.t('statement.fromMonth', {
+        month: locale.formatMonthName(getMonthNumber(earnedMonth)),
+      }),
   ]
     .filter(Boolean)
     .join(' · ');

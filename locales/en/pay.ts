@@ -8,6 +8,7 @@ export const payTexts: typeof germanTexts = {
     noWageMessage: 'Enter your hourly wage or salary to see your payout here.',
     owed: 'You owe',
     fromGross: 'from {{amount}} gross',
+    afterNetSum: 'and {{amount}} after net',
     gross: 'Gross',
     net: 'Net',
     taxes: 'Taxes',
@@ -27,7 +28,7 @@ export const payTexts: typeof germanTexts = {
     partlyTaxFree: '{{amount}} tax-free',
     fromMonth: 'from {{month}}',
     taxClass: 'Tax class {{taxClass}}',
-    onOneTimePay: '{{title}} on one-time pay',
+    onOneTimePay: 'On one-time pay',
     continued: {
       vacationAllowance: '{{name}} during vacation',
       sickAllowance: '{{name}}, continued',

@@ -156,7 +156,7 @@ export const rulesTexts: typeof germanTexts = {
       chemical: 'Night 20 %, Sunday 60 %, shift allowance',
       temporaryWork: 'Maximum rates; the client’s apply',
       metal: 'Other regions differ',
-      taxFreeMaximum: 'Night 25 %, Sunday 50 %, holiday 125 %',
+      taxFreeMaximum: 'The highest rates under § 3b EStG',
       noAgreement: 'The usual night allowance of 25 %',
     },
     agreements: {

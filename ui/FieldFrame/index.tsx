@@ -8,7 +8,7 @@ export interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;
-  /** Sits to the right of the control: a help button, for example. */
+  /** A help button, for example. It sits beside the label or, without one, beside the control. */
   accessory?: ReactNode;
   grows?: boolean;
 }
@@ -22,13 +22,22 @@ export function FieldFrame({
   grows,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  const renderBesideAccessory = (content: ReactNode, marginVertical: number) => (
+    <Row gap={0}>
+      <Stack grows>{content}</Stack>
+      {accessory && <Stack style={{ marginRight: -SPACE.gap, marginVertical }}>{accessory}</Stack>}
+    </Row>
+  );
   return (
-    <Stack grows={grows} gap={SPACE.tiny}>
-      {!!label && <Text variant="label">{label}</Text>}
-      <Row gap={0} align="flex-start">
-        <Stack grows>{children}</Stack>
-        {accessory && <Stack style={{ marginRight: -SPACE.gap, marginTop: 2 }}>{accessory}</Stack>}
-      </Row>
+    <Stack grows={grows} gap={6} style={{ marginTop: label ? SPACE.tiny : 0 }}>
+      {label ? (
+        <>
+          {renderBesideAccessory(<Text variant="label">{label}</Text>, -12)}
+          <Stack gap={6}>{children}</Stack>
+        </>
+      ) : (
+        renderBesideAccessory(children, 0)
+      )}
       {error ? (
         <Caption role="alert" aria-live="polite" tone="negative">
           {error}

@@ -7,9 +7,10 @@ interface Props {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  iconSize?: number;
 }
 
-export function IconButton({ icon, label, onPress, disabled }: Props) {
+export function IconButton({ icon, label, onPress, disabled, iconSize }: Props) {
   return (
     <Touchable
       aria-label={label}
@@ -22,7 +23,7 @@ export function IconButton({ icon, label, onPress, disabled }: Props) {
         justifyContent: 'center',
       }}
     >
-      <Icon name={icon} />
+      <Icon name={icon} size={iconSize} />
     </Touchable>
   );
 }

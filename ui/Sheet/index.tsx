@@ -1,11 +1,13 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/locales/LocaleContext';
@@ -25,9 +27,65 @@ interface Props {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+const SetIsSheetOpenContext = createContext<(isOpen: boolean) => void>(() => undefined);
+
+/** Hosts the sheets, and hides what lies behind an open one from screen readers. */
+export function SheetProvider({ children }: { children: ReactNode }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <SetIsSheetOpenContext value={setIsSheetOpen}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={isSheetOpen} style={{ flex: 1 }}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SetIsSheetOpenContext>
+  );
+}
+
+/** The library's own background and handle announce themselves in English. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        style,
+        {
+          borderTopLeftRadius: RADIUS.sheet,
+          borderTopRightRadius: RADIUS.sheet,
+          backgroundColor: colors.sheet,
+        },
+      ]}
+    />
+  );
+}
+
+function Handle() {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        alignSelf: 'center',
+        width: 32,
+        height: 4,
+        margin: SPACE.gap,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.outline,
+      }}
+    />
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useLocale();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.cancel')}
+      accessibilityHint={t('common.close')}
+    />
   );
 }
 
@@ -38,11 +96,14 @@ export function Sheet({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const setIsSheetOpen = use(SetIsSheetOpenContext);
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-  }, []);
+    setIsSheetOpen(true);
+    return () => setIsSheetOpen(false);
+  }, [setIsSheetOpen]);
 
   return (
     <BottomSheetModal
@@ -51,8 +112,8 @@ export function Sheet({ title, onClose, children }: Props) {
       onDismiss={onClose}
       maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
       backdropComponent={Backdrop}
-      backgroundStyle={{ borderRadius: RADIUS.sheet, backgroundColor: colors.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView
         contentContainerStyle={{

@@ -33,10 +33,12 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props) {
       <View
         style={{
           width: 50,
-          padding: 3,
+          padding: 2,
+          borderWidth: 1,
+          borderColor: isOn ? colors.accent : colors.outline,
           alignItems: isOn ? 'flex-end' : 'flex-start',
           borderRadius: RADIUS.pill,
-          backgroundColor: isOn ? colors.accent : colors.outline,
+          backgroundColor: isOn ? colors.accent : colors.sheet,
         }}
       >
         <View
@@ -45,7 +47,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props) {
             height: 24,
             padding: 4,
             borderRadius: RADIUS.pill,
-            backgroundColor: colors.screen,
+            backgroundColor: isOn ? colors.screen : colors.outline,
           }}
         >
           {isOn && <Icon name="check" size={16} />}
