@@ -1,0 +1,27 @@
+import { launchAfterTrial, openMenuEntry, press } from '@/test/screenActions';
+import { screen } from '@testing-library/react-native';
+
+const TEMPLATE = {
+  id: 'sport',
+  title: 'Sport',
+  highlight: 'none',
+  textColor: '#000000',
+  backgroundColor: '#ffffff',
+};
+
+test('acceptance 7: after 31 days Calculation shows the lock message', async () => {
+  await launchAfterTrial();
+
+  await openMenuEntry('Abrechnung');
+
+  expect(screen.getByText(/Die Lohnberechnung gehört zur Vollversion/)).toBeOnTheScreen();
+});
+
+test('acceptance 7: after 31 days the selection of appointment templates is hidden', async () => {
+  await launchAfterTrial({ profile: { appointmentTemplates: [TEMPLATE] } });
+
+  await press('Dienstag, 2. März');
+
+  expect(screen.getByLabelText('Neuer Termin')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Vorlage Sport')).toBeNull();
+});

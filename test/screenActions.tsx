@@ -1,0 +1,72 @@
+/** Drives the real navigator and stores, in German, with fake services. */
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
+import { dismissToast } from '@/ui/Toast';
+
+import { buildProfile } from './buildProfile';
+import { createFakeServices } from './fakeServices';
+import { openStore, storeProfiles } from './storeActions';
+
+/** Lets promises, animations and screen transitions finish. */
+export function waitUntilIdle() {
+  return act(() => jest.advanceTimersByTimeAsync(600));
+}
+
+export async function launchApp(services = createFakeServices(), language = 'de') {
+  dismissToast();
+  render(<App services={services} language={language} />);
+  await waitUntilIdle();
+  return services;
+}
+
+/** Launches the app with one stored profile, given in the scenario format. */
+export async function launchWithProfile(scenario = {}, services = createFakeServices()) {
+  await storeProfiles(services, buildProfile(scenario));
+  return launchApp(services);
+}
+
+export function restartApp(services) {
+  screen.unmount();
+  return launchApp(services);
+}
+
+export async function launchAfterTrial(scenario = {}) {
+  const services = await launchWithProfile(scenario);
+  services.clock.milliseconds += 31 * MILLISECONDS_PER_DAY;
+  return restartApp(services);
+}
+
+export async function readStoredProfile(services) {
+  return (await openStore(services)).getState().payroll.profile;
+}
+
+async function sendEvent(element, eventName, ...parameters) {
+  await act(async () => void fireEvent(element, eventName, ...parameters));
+  await waitUntilIdle();
+}
+
+export function press(name, role = 'button') {
+  return sendEvent(screen.getByRole(role, { name }), 'press');
+}
+
+export function longPress(name) {
+  return sendEvent(screen.getByRole('button', { name }), 'longPress');
+}
+
+export function select(name) {
+  return press(name, 'radio');
+}
+
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    await sendEvent(screen.getByLabelText(label), 'changeText', text);
+}
+
+export async function openMenuEntry(name) {
+  await press('Menü öffnen');
+  // The drawer shows its content through animated props, which do not reach the tree under Jest.
+  const options = { includeHiddenElements: true };
+  await sendEvent(within(screen.getByTestId('menu', options)).getByLabelText(name, options), 'press');
+}
