@@ -19,7 +19,7 @@ import { useSharing } from '../reports/useSharing';
 
 function getNoticeKind(verdict: SlipVerdict): NoticeKind {
   if (verdict.type === 'incomplete') return 'info';
-  return verdict.type === 'match' || verdict.cause?.type === 'rounding' ? 'success' : 'warning';
+  return verdict.type === 'match' || verdict.causes[0]?.type === 'rounding' ? 'success' : 'warning';
 }
 
 export function SlipResult({ month }: { month: IsoMonth }) {

@@ -10,8 +10,8 @@ const PAY_FIELDS: SlipField[] = ['workedMinutes', 'allowanceCents', 'totalGrossC
 export type SlipVerdict =
   | { type: 'match' }
   | { type: 'incomplete'; months: IsoMonth[] }
-  /** `cause` is undefined when no recalculation reproduces the slip. */
-  | { type: 'differs'; firstDifference: SlipDifference; cause: SlipCause | undefined };
+  /** Each of `causes` reproduces the slip by itself. There may be none. */
+  | { type: 'differs'; firstDifference: SlipDifference; causes: SlipCause[] };
 
 export interface SlipDiagnosis {
   differences: SlipDifference[];
@@ -23,21 +23,23 @@ export function exceedsRounding({ difference }: SlipDifference): boolean {
   return Math.abs(difference) > 1;
 }
 
-function findCause(
+function listCauses(
   payroll: Payroll,
   month: IsoMonth,
   slip: Slip,
   firstField: SlipField,
-): SlipCause | undefined {
+): SlipCause[] {
   const listHypotheses = PAY_FIELDS.includes(firstField)
     ? listPayHypotheses
     : listDeductionHypotheses;
-  return listHypotheses(payroll, month, slip).find(
-    ({ createProfile }) =>
-      !listSlipDifferences(createPayroll(createProfile(), payroll), month, slip).some(
-        exceedsRounding,
-      ),
-  )?.cause;
+  return listHypotheses(payroll, month, slip)
+    .filter(
+      ({ createProfile }) =>
+        !listSlipDifferences(createPayroll(createProfile(), payroll), month, slip).some(
+          exceedsRounding,
+        ),
+    )
+    .map(({ cause }) => cause);
 }
 
 function decideVerdict(
@@ -52,11 +54,11 @@ function decideVerdict(
   if (months.length > 0) return { type: 'incomplete', months };
   const firstDifference = differences.find(exceedsRounding);
   if (!firstDifference)
-    return { type: 'differs', firstDifference: anyDifference, cause: { type: 'rounding' } };
+    return { type: 'differs', firstDifference: anyDifference, causes: [{ type: 'rounding' }] };
   return {
     type: 'differs',
     firstDifference,
-    cause: findCause(payroll, month, slip, firstDifference.field),
+    causes: listCauses(payroll, month, slip, firstDifference.field),
   };
 }
 

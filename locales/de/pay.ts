@@ -225,6 +225,7 @@ export const payTexts = {
     firstDifference: 'Erste Abweichung: {{label}}.',
     noCause:
       'Eine Ursache wurde nicht gefunden. Weitere Zahlen, etwa Stunden, Lohnsteuer oder Krankenversicherung, grenzen sie ein.',
+    otherCause: 'Ebenso möglich:',
     markMatches: '✓ Geprüft',
     markDiffers: 'Geprüft, weicht ab',
     share: 'PDF fürs Lohnbüro',

@@ -69,8 +69,7 @@ export function describeVerdict(
   const missingCents = -(
     differences.find(({ field }) => field === 'totalGrossCents')?.difference ?? 0
   );
-  const cause = verdict.cause
-    ? describeCause(locale, profile, verdict.cause, missingCents)
-    : t('slip.noCause');
-  return `${t('slip.firstDifference', { label: formatSlipDifference(locale, verdict.firstDifference).label })} ${cause}`;
+  const causes = verdict.causes.map((cause) => describeCause(locale, profile, cause, missingCents));
+  const explanation = causes.join(` ${t('slip.otherCause')} `) || t('slip.noCause');
+  return `${t('slip.firstDifference', { label: formatSlipDifference(locale, verdict.firstDifference).label })} ${explanation}`;
 }

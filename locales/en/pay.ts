@@ -219,6 +219,7 @@ export const payTexts: typeof germanTexts = {
     firstDifference: 'First difference: {{label}}.',
     noCause:
       'No cause was found. More figures, such as hours, wage tax or health insurance, narrow it down.',
+    otherCause: 'Equally possible:',
     markMatches: '✓ Checked',
     markDiffers: 'Checked, differs',
     share: 'PDF for payroll',

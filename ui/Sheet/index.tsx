@@ -92,7 +92,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
 /** A bottom sheet that is open while it is mounted. Its children render outside the screen's contexts. */
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useLocale();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
