@@ -28,7 +28,10 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     // Metro bundles the sheet library's source too. Its CommonJS build breaks the worklets.
-    moduleNameMapper: { ...shared.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],

@@ -9,7 +9,6 @@ import { parseProfile } from '@/domain/model/profileValidation';
 import { parseOrThrow, ValidationError } from '@/domain/model/validation';
 
 export const MAX_BACKUP_BYTES = 25_000_000;
-const APP_MARKER = 'schichtwert';
 
 export interface Backup {
   exportDate: IsoDate;
@@ -24,7 +23,7 @@ const backupSchema = z.object({
 });
 
 export function serializeBackup(backup: Backup): string {
-  return serializeDocument({ app: APP_MARKER, ...backup });
+  return serializeDocument({ ...backup });
 }
 
 function parseProfileAt(value: unknown, index: number): Profile {
@@ -40,9 +39,7 @@ function parseProfileAt(value: unknown, index: number): Profile {
 /** Validates the whole file. Throws a `DocumentError`, or a `ValidationError` with the record's path. */
 export function parseBackup(text: string): Backup {
   if (text.length > MAX_BACKUP_BYTES) throw new DocumentError('tooLarge');
-  const document = parseDocument(text);
-  if (document.app !== APP_MARKER) throw new DocumentError('foreign');
-  const backup = parseOrThrow(backupSchema, document);
+  const backup = parseOrThrow(backupSchema, parseDocument(text));
   const profiles = backup.profiles.map(parseProfileAt);
   if (!hasUniqueItems(profiles.map(({ id }) => id)))
     throw new ValidationError('duplicateId', ['profiles']);

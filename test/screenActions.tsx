@@ -68,5 +68,8 @@ export async function openMenuEntry(name) {
   await press('Menü öffnen');
   // The drawer shows its content through animated props, which do not reach the tree under Jest.
   const options = { includeHiddenElements: true };
-  await sendEvent(within(screen.getByTestId('menu', options)).getByLabelText(name, options), 'press');
+  await sendEvent(
+    within(screen.getByTestId('menu', options)).getByLabelText(name, options),
+    'press',
+  );
 }

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { ValidationError } from './validation';
 
-export const FORMAT_VERSION = 1;
+const APP_MARKER = 'schichtwert';
+const FORMAT_VERSION = 1;
 
 export type DocumentFault = 'notJson' | 'foreign' | 'newerVersion' | 'tooLarge';
 
@@ -17,7 +18,7 @@ export class DocumentError extends Error {
   }
 }
 
-const envelopeSchema = z.looseObject({ formatVersion: z.int().min(1) });
+const envelopeSchema = z.looseObject({ app: z.literal(APP_MARKER), formatVersion: z.int().min(1) });
 
 function parseJson(text: string): unknown {
   try {
@@ -40,7 +41,7 @@ export function parseDocument(text: string): Record<string, unknown> {
 }
 
 export function serializeDocument(fields: Record<string, unknown>): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...fields });
+  return JSON.stringify({ app: APP_MARKER, formatVersion: FORMAT_VERSION, ...fields });
 }
 
 /** Android cannot read a storage row above about 2 MB. */

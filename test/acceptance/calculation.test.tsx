@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   fillFields,
   launchWithProfile,
@@ -6,7 +8,6 @@ import {
   press,
   select,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const ONE_WEEK = { pattern: 'TTTTT', startDate: '2027-02-08', endDate: '2027-02-12' };
 

@@ -1,3 +1,5 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
 import { buildProfile } from '@/test/buildProfile';
 import { createFakeServices } from '@/test/fakeServices';
 import {
@@ -9,7 +11,6 @@ import {
   select,
 } from '@/test/screenActions';
 import { storeProfiles } from '@/test/storeActions';
-import { fireEvent, screen, within } from '@testing-library/react-native';
 
 test('acceptance 1: a new Bavarian profile shows 6 January shaded as a holiday', async () => {
   await launchApp();

@@ -1,7 +1,8 @@
-import { FEBRUARY, NIGHT_RULE, buildProfile } from '@/test/buildProfile';
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile,FEBRUARY, NIGHT_RULE } from '@/test/buildProfile';
 import { createPickedFile } from '@/test/fakeServices';
 import { launchWithProfile, openMenuEntry, press, readStoredProfile } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 test('acceptance 10: the printed month contains every day with its shift code', async () => {
   const { printer } = await launchWithProfile({ rotation: { pattern: 'FFSS', ...FEBRUARY } });

@@ -1,5 +1,6 @@
-import { launchAfterTrial, openMenuEntry, press } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { launchAfterTrial, openMenuEntry, press } from '@/test/screenActions';
 
 const TEMPLATE = {
   id: 'sport',
