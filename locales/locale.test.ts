@@ -1,4 +1,4 @@
-import { buildPayroll,NIGHT_RULE } from '@/test/buildProfile';
+import { buildPayroll, NIGHT_RULE } from '@/test/buildProfile';
 
 import { de } from './de';
 import { describeLine } from './descriptions/lines';

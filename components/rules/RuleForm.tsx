@@ -42,7 +42,7 @@ export function RuleForm({ kind, ruleId }: { kind: RuleKind; ruleId?: string }) 
   const form = useSchemaForm(schema, stored ?? { ...defaults, kind, id: createId(), name: title });
 
   async function saveForm(rule: Rule) {
-    const history = stored && !isOnlyRenamed(stored, rule) ? await askRuleHistory([rule]) : {};
+    const history = stored && isOnlyRenamed(stored, rule) ? {} : await askRuleHistory([rule]);
     if (!history) return 'cancelled';
     editProfile((profile) => saveRule(profile, rule, history.startDate, createId));
   }

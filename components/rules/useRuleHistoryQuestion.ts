@@ -1,6 +1,6 @@
 import { useCurrentMonth, usePayroll } from '@/context/selectors';
-import { hasRulePaidBefore } from '@/domain/edits/ruleEdits';
-import { findById } from '@/domain/model/collections';
+import { affectsPastMonths } from '@/domain/edits/ruleEdits';
+
 import { getFirstDate, type IsoDate } from '@/domain/model/dates';
 import type { Rule } from '@/domain/model/rules/rule';
 import { hasRuleEnded } from '@/domain/model/rules/ruleBase';
@@ -14,8 +14,8 @@ interface RuleHistoryAnswer {
 }
 
 /**
- * Returns a function that asks whether a change of `rules` reaches past months, if one of them has
- * paid there. It resolves undefined when the user cancels.
+ * Returns a function that asks whether a change of `rules` reaches past months, if it would
+ * change one. It resolves undefined when the user cancels.
  */
 export function useRuleHistoryQuestion(): (
   rules: readonly Rule[],
@@ -26,8 +26,7 @@ export function useRuleHistoryQuestion(): (
   const askQuestion = useAskQuestion();
 
   return async (rules) => {
-    const storedRules = payroll.profile.rules.filter(({ id }) => findById(rules, id));
-    if (!storedRules.some((rule) => hasRulePaidBefore(payroll, rule, currentMonth))) return {};
+    if (!affectsPastMonths(payroll, rules, currentMonth)) return {};
 
     // A later start that the user entered is where the old version ends.
     const startDate = rules.reduce(

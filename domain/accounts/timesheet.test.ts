@@ -2,7 +2,7 @@ import { calculateShiftMinutes } from '@/domain/calendar/shiftIntervals';
 import { listWeeks } from '@/domain/calendar/weeks';
 import { changeContractTerms } from '@/domain/edits/termEdits';
 import { createPayroll } from '@/domain/statement/payroll';
-import { buildPayroll, buildProfile, buildTimes,FEBRUARY, SALARY } from '@/test/buildProfile';
+import { buildPayroll, buildProfile, buildTimes, FEBRUARY, SALARY } from '@/test/buildProfile';
 
 import { getLedgerMonthUntil, getPayableMinutes } from './balance';
 import { listWeekBreakdowns, listWeekHours } from './monthBreakdown';

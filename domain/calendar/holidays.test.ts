@@ -1,7 +1,7 @@
 import { changeContractTerms } from '@/domain/edits/termEdits';
 import { getYear } from '@/domain/model/dates';
 import { createPayroll } from '@/domain/statement/payroll';
-import { buildProfile,HOLIDAY_RULE } from '@/test/buildProfile';
+import { buildProfile, HOLIDAY_RULE } from '@/test/buildProfile';
 import { readCsvFixture } from '@/test/fixtureFiles';
 
 import { addCustomHoliday, mergeOnlineHolidays, setHolidayActive } from './holidays';

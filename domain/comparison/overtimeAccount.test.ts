@@ -1,4 +1,4 @@
-import { buildPayroll,FEBRUARY, HOURLY_WAGE, SALARY } from '@/test/buildProfile';
+import { buildPayroll, FEBRUARY, HOURLY_WAGE, SALARY } from '@/test/buildProfile';
 
 import { calculateOpenHours, sumOvertimeMovements } from './overtimeAccount';
 

@@ -1,6 +1,6 @@
 import { describeVerdict } from '@/locales/descriptions/slip';
 import { createLocale } from '@/locales/locale';
-import { buildPayroll,NIGHT_RULE, SALARY, SUNDAY_RULE } from '@/test/buildProfile';
+import { buildPayroll, NIGHT_RULE, SALARY, SUNDAY_RULE } from '@/test/buildProfile';
 
 import { diagnoseSlip } from './slipDiagnosis';
 

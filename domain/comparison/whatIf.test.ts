@@ -1,4 +1,4 @@
-import { buildPayroll,FEBRUARY, NIGHT_RULE, SALARY } from '@/test/buildProfile';
+import { buildPayroll, FEBRUARY, NIGHT_RULE, SALARY } from '@/test/buildProfile';
 
 import { calculateWhatIf } from './whatIf';
 

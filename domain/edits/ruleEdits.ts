@@ -11,7 +11,7 @@ import {
 import type { Profile } from '../model/profile';
 import { type Rule, ruleSchema } from '../model/rules/rule';
 import { hasRuleEnded } from '../model/rules/ruleBase';
-import type { GrossSource } from '../statement/gross';
+import { createPayroll, type Payroll } from '../statement/payroll';
 
 /** Returns the part of `rule` before `startDate`, or nothing if it is never active until then. */
 function endRuleBefore(rule: Rule, startDate: IsoDate): Rule[] {
@@ -26,7 +26,7 @@ export function startRuleFrom(rule: Rule, startDate: IsoDate | undefined): Rule 
     : { ...rule, validFrom: startDate };
 }
 
-/** With `startDate`, the stored version stays in force before it and `rule` becomes its successor. */
+/** With `startDate`, `rule` starts on that date, and a stored version stays in force before it. */
 export function saveRule(
   profile: Profile,
   rule: Rule,
@@ -34,7 +34,8 @@ export function saveRule(
   createId: () => string,
 ): Profile {
   const previous = findById(profile.rules, rule.id);
-  if (!previous || !startDate) return { ...profile, rules: upsertById(profile.rules, rule) };
+  if (!previous || !startDate)
+    return { ...profile, rules: upsertById(profile.rules, startRuleFrom(rule, startDate)) };
   const versions = [
     ...endRuleBefore(previous, startDate),
     startRuleFrom({ ...rule, id: createId() }, startDate),
@@ -66,19 +67,39 @@ export function getFirstUsedMonth(profile: Profile): IsoMonth {
 }
 
 /** Tells whether the rule paid or deducted anything between the profile's beginning and `month`. */
-export function hasRulePaidBefore(source: GrossSource, rule: Rule, month: IsoMonth): boolean {
-  return listMonths(getFirstUsedMonth(source.profile), addMonths(month, -1))
+function hasRulePaidBefore(payroll: Payroll, rule: Rule, month: IsoMonth): boolean {
+  return listMonths(getFirstUsedMonth(payroll.profile), addMonths(month, -1))
     .reverse()
     .some((earlierMonth) => {
-      const { payLines, afterNetLines } = source.getGross(earlierMonth);
+      const { payLines, afterNetLines } = payroll.getGross(earlierMonth);
       const lines = [
         ...payLines,
         ...afterNetLines,
-        ...source.getEarnings(earlierMonth).allowanceLines,
+        ...payroll.getEarnings(earlierMonth).allowanceLines,
       ];
       // An allowance that continues during an absence carries the rule's name but not its id.
       return lines.some((line) =>
         line.ruleId ? line.ruleId === rule.id : line.name === rule.name,
       );
     });
+}
+
+/**
+ * Tells whether saving or deleting `rules` can change a statement before `month`. In the month of its
+ * creation a profile is being set up, and a new rule is meant for everything that it holds.
+ */
+export function affectsPastMonths(
+  payroll: Payroll,
+  rules: readonly Rule[],
+  month: IsoMonth,
+): boolean {
+  const { profile } = payroll;
+  const storedRules = profile.rules.filter(({ id }) => findById(rules, id));
+  if (storedRules.some((rule) => hasRulePaidBefore(payroll, rule, month))) return true;
+  if (getMonth(profile.createdAt) >= month) return false;
+  const edited = createPayroll(
+    { ...profile, rules: rules.reduce(upsertById, profile.rules) },
+    payroll,
+  );
+  return rules.some((rule) => hasRulePaidBefore(edited, rule, month));
 }

@@ -1,6 +1,6 @@
 import { validateProfileChange } from '@/domain/model/profileValidation';
 import { createShift } from '@/domain/model/shift';
-import { buildProfile,NIGHT_RULE, SUNDAY_RULE } from '@/test/buildProfile';
+import { buildProfile, NIGHT_RULE, SUNDAY_RULE } from '@/test/buildProfile';
 
 import { setDayEntry } from './dayEdits';
 import { deleteShiftType, saveShiftType } from './shiftTypeEdits';

@@ -1,5 +1,5 @@
 import { setWorkedShifts } from '@/domain/edits/dayEdits';
-import { buildProfile,HOURLY_WAGE, NIGHT_RULE, SALARY } from '@/test/buildProfile';
+import { buildProfile, HOURLY_WAGE, NIGHT_RULE, SALARY } from '@/test/buildProfile';
 
 import { parseProfile, validateProfileChange } from './profileValidation';
 import { createShift } from './shift';

@@ -1,6 +1,6 @@
 import { parseProfile } from '@/domain/model/profileValidation';
 import { createPayroll } from '@/domain/statement/payroll';
-import { buildProfile,NIGHT_RULE } from '@/test/buildProfile';
+import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
 import { createFakeServices } from '@/test/fakeServices';
 
 import { buildPreset } from './buildPreset';

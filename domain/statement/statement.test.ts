@@ -1,6 +1,6 @@
 import { sumAmountsOfKind } from '@/domain/earnings/line';
 import { getEmploymentDefaults } from '@/domain/model/terms';
-import { buildPayroll,HOURLY_WAGE, SALARY } from '@/test/buildProfile';
+import { buildPayroll, HOURLY_WAGE, SALARY } from '@/test/buildProfile';
 
 import { listStatementNotices } from './notices';
 

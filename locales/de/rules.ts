@@ -10,8 +10,7 @@ export const rulesTexts = {
     noPayment: 'Mit deinem jetzigen Plan fällt in den nächsten zwölf Monaten nichts an.',
     netOfBonus: 'Davon bleibt netto',
     historyTitle: 'Auch rückwirkend?',
-    historyMessage:
-      'Die Regel steht schon auf früheren Abrechnungen. Sollen sich diese auch ändern?',
+    historyMessage: 'Das betrifft auch frühere Abrechnungen. Sollen sie sich ändern?',
     changeFrom: 'Erst ab {{date}}',
     changeAlways: 'Auch frühere Monate',
     scopes: {

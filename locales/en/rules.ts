@@ -12,7 +12,7 @@ export const rulesTexts: typeof germanTexts = {
     noPayment: 'With your current roster, nothing is due in the next twelve months.',
     netOfBonus: 'Left of it net',
     historyTitle: 'Past months too?',
-    historyMessage: 'The rule is already on earlier statements. Should those change too?',
+    historyMessage: 'This also affects earlier statements. Should they change?',
     changeFrom: 'Only from {{date}}',
     changeAlways: 'Past months too',
     scopes: {
