@@ -72,6 +72,10 @@ export function buildShiftType(code, { name = code, ...times }) {
   };
 }
 
+export function buildAppointment(title, highlight = 'none') {
+  return { title, highlight, textColor: '#000000', backgroundColor: '#ffffff' };
+}
+
 export function buildRule({ shiftCodes, window, dayStartTime, ...rule }) {
   return {
     id: rule.name,

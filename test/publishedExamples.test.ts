@@ -1,6 +1,6 @@
 import { VBL_RATES } from '@/domain/presets/publicSectorPreset';
 
-import { buildPayroll,NIGHT_RULE } from './buildProfile';
+import { buildPayroll, NIGHT_RULE } from './buildProfile';
 
 /** The sources are listed in `fixtures/README.md`. The DATEV slip is a scenario. */
 

@@ -1,6 +1,7 @@
 /** Drives the real navigator and stores, in German, with fake services. */
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
+import { Profiler } from 'react';
 import { App } from '@/app/App';
 import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
 import { dismissToast } from '@/ui/Toast';
@@ -9,6 +10,9 @@ import { buildProfile } from './buildProfile';
 import { createFakeServices } from './fakeServices';
 import { openStore, storeProfiles } from './storeActions';
 
+/** React's profiler calls this after each commit. */
+export const onAppRender = jest.fn();
+
 /** Lets promises, animations and screen transitions finish. */
 export function waitUntilIdle() {
   return act(() => jest.advanceTimersByTimeAsync(600));
@@ -16,7 +20,11 @@ export function waitUntilIdle() {
 
 export async function launchApp(services = createFakeServices(), language = 'de') {
   dismissToast();
-  render(<App services={services} language={language} />);
+  render(
+    <Profiler id="app" onRender={onAppRender}>
+      <App services={services} language={language} />
+    </Profiler>,
+  );
   await waitUntilIdle();
   return services;
 }
@@ -42,7 +50,7 @@ export async function readStoredProfile(services) {
   return (await openStore(services)).getState().payroll.profile;
 }
 
-async function sendEvent(element, eventName, ...parameters) {
+export async function sendEvent(element, eventName, ...parameters) {
   await act(async () => void fireEvent(element, eventName, ...parameters));
   await waitUntilIdle();
 }

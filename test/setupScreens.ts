@@ -19,4 +19,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+/** The navigation libraries use a deprecated API, and a sheet finds no native node under Jest. */
+const LIBRARY_WARNING =
+  /^(InteractionManager has been deprecated|Couldn't find the scrollable node)/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING.test(message)) printWarning(message, ...details);
+};
+
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile,FEBRUARY, NIGHT_RULE } from '@/test/buildProfile';
+import { buildProfile, FEBRUARY, NIGHT_RULE } from '@/test/buildProfile';
 import { createPickedFile } from '@/test/fakeServices';
 import { launchWithProfile, openMenuEntry, press, readStoredProfile } from '@/test/screenActions';
 

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAppointment } from '@/test/buildProfile';
 import { launchAfterTrial, openMenuEntry, press } from '@/test/screenActions';
 
-const TEMPLATE = {
-  id: 'sport',
-  title: 'Sport',
-  highlight: 'none',
-  textColor: '#000000',
-  backgroundColor: '#ffffff',
-};
+const TEMPLATE = { id: 'sport', ...buildAppointment('Sport') };
 
 test('acceptance 7: after 31 days Calculation shows the lock message', async () => {
   await launchAfterTrial();

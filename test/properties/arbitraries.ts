@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listDatesInMonth, listMonths,WEEKDAYS } from '@/domain/model/dates';
+import { listDatesInMonth, listMonths, WEEKDAYS } from '@/domain/model/dates';
 import { ABSENCE_STATUSES } from '@/domain/model/day';
 import {
   ALLOWANCE_DELAYS,

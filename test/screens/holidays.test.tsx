@@ -1,0 +1,26 @@
+import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
+import { screen } from '@testing-library/react-native';
+
+beforeEach(async () => {
+  await launchWithProfile({ profile: { state: 'BY' } });
+  await openMenuEntry('Feiertage');
+});
+
+test('a holiday that was switched off stays off after a refresh', async () => {
+  await press('Mariä Himmelfahrt', 'switch');
+
+  await press('Online abgleichen');
+
+  expect(screen.getByText('Die Feiertage sind aktuell.')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Mariä Himmelfahrt' })).not.toBeChecked();
+});
+
+test('a custom holiday appears in the calendar', async () => {
+  await press('Hinzufügen');
+  await fillFields({ Name: 'Rosenmontag', Datum: '8.2.2027' });
+  await press('Speichern');
+
+  await press('Zurück');
+
+  expect(screen.getByLabelText('Montag, 8. Februar, Feiertag: Rosenmontag')).toBeOnTheScreen();
+});

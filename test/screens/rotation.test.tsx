@@ -1,0 +1,65 @@
+import {
+  fillFields,
+  launchWithProfile,
+  openMenuEntry,
+  press,
+  readStoredProfile,
+  select,
+} from '@/test/screenActions';
+import { screen } from '@testing-library/react-native';
+
+async function applyCommonRotation(endText = '31.1.2028') {
+  await press('Schichtfolge');
+  await select('F F S S N N – –');
+  await fillFields({ Bis: endText });
+  await press('In den Kalender eintragen');
+}
+
+test('a common rotation fills a year', async () => {
+  const services = await launchWithProfile();
+
+  await applyCommonRotation();
+
+  expect(Object.keys((await readStoredProfile(services)).days)).toHaveLength(365);
+});
+
+test('undo takes back a rotation', async () => {
+  const services = await launchWithProfile();
+  await applyCommonRotation();
+
+  await press('Rückgängig');
+
+  expect((await readStoredProfile(services)).days).toEqual({});
+});
+
+test('a pattern can be built day by day', async () => {
+  await launchWithProfile();
+  await press('Schichtfolge');
+  await press('Nacht anhängen');
+  await press('Frei anhängen');
+
+  await press('In den Kalender eintragen');
+
+  expect(screen.getAllByLabelText(/Februar, Nacht/)).toHaveLength(14);
+});
+
+test('the last rotation continues where its pattern stopped', async () => {
+  await launchWithProfile();
+  await applyCommonRotation('3.2.2027');
+
+  await press('Schichtfolge');
+  await press(/^Letzte Folge fortsetzen/);
+  await press('In den Kalender eintragen');
+
+  expect(screen.getByLabelText(/^Donnerstag, 4\. Februar, Spät/)).toBeOnTheScreen();
+});
+
+test('the last rotation fills an incomplete month', async () => {
+  const services = await launchWithProfile();
+  await applyCommonRotation('3.2.2027');
+  await openMenuEntry('Abrechnung');
+
+  await press('Aus Schichtfolge füllen');
+
+  expect(Object.keys((await readStoredProfile(services)).days)).toHaveLength(28);
+});
