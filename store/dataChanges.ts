@@ -26,6 +26,7 @@ export function addProfile(data: Data, profile: Profile, createId: () => string)
     appState: {
       ...data.appState,
       profiles: [...data.appState.profiles, createReference(profile, createId)],
+      isUneditedRestore: undefined,
     },
   };
   return changeSettings(added, { activeProfileId: profile.id });
@@ -37,14 +38,15 @@ export function replaceProfile(data: Data, profile: Profile): Data {
   const reference = findById(appState.profiles, profile.id);
   if (!previous || !reference) throw new RangeError(`No loaded profile has the id ${profile.id}`);
   validateProfileChange(previous, profile);
-  const isRenamed = profile.name !== reference.name;
+  const changesAppState = profile.name !== reference.name || appState.isUneditedRestore;
   return {
     ...data,
     profiles: { ...data.profiles, [profile.id]: profile },
-    appState: isRenamed
+    appState: changesAppState
       ? {
           ...appState,
           profiles: upsertById(appState.profiles, { ...reference, name: profile.name }),
+          isUneditedRestore: undefined,
         }
       : appState,
   };
@@ -108,6 +110,7 @@ function switchDataSet(
       ...appState,
       profiles: [...references, ...unreadableReferences],
       settings,
+      isUneditedRestore: undefined,
       replacedData:
         readableReferences.length > 0
           ? { profiles: readableReferences, settings: appState.settings }
@@ -120,13 +123,16 @@ function switchDataSet(
 export function restoreBackup(data: Data, backup: Backup, createId: () => string): Data {
   const references = backup.profiles.map((profile) => createReference(profile, createId));
   const profiles = Object.fromEntries(backup.profiles.map((profile) => [profile.id, profile]));
-  return switchDataSet(
+  const restored = switchDataSet(
     data,
     references,
     backup.settings,
     { profiles, unreadableRows: [] },
     createId,
   );
+  // After one wrong file and the next, a revert must still return to the user's own data.
+  const { replacedData } = (data.appState.isUneditedRestore ? data : restored).appState;
+  return { ...restored, appState: { ...restored.appState, replacedData, isUneditedRestore: true } };
 }
 
 /** `loaded` holds the profiles of `replacedData`. The revert can itself be reverted. */

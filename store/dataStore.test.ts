@@ -128,3 +128,25 @@ test('with an unreadable app state the profiles open, and it is never overwritte
   ]);
   expect(services.storage.rows.get('schichtwert/appState/1')).toBe('damaged');
 });
+
+test('after two restores in a row, a revert returns the data from before the first', async () => {
+  const store = await storeProfiles(services, ANNA);
+  await runAndFlush(store, (state) => state.restoreBackup({ ...BACKUP, profiles: [BERT] }));
+  await runAndFlush(store, (state) => state.restoreBackup(BACKUP));
+
+  await runAndFlush(store, (state) => state.revertRestore());
+
+  expect((await readState()).profiles).toEqual({ anna: ANNA });
+});
+
+test('restored data that was edited is what the next restore keeps for its revert', async () => {
+  const editedBert = setDayStatus(BERT, ['2027-02-02'], 'sick');
+  const store = await storeProfiles(services, ANNA);
+  await runAndFlush(store, (state) => state.restoreBackup({ ...BACKUP, profiles: [BERT] }));
+  await runAndFlush(store, (state) => state.saveProfile(editedBert));
+  await runAndFlush(store, (state) => state.restoreBackup(BACKUP));
+
+  await runAndFlush(store, (state) => state.revertRestore());
+
+  expect((await readState()).profiles).toEqual({ bert: editedBert });
+});

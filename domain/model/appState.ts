@@ -50,6 +50,8 @@ export const appStateSchema = dataSetSchema.extend({
   lastBackupDate: dateSchema.optional(),
   /** What the last restore replaced. Its rows stay in storage, so that it can be reverted. */
   replacedData: dataSetSchema.optional(),
+  /** True from a restore until the first edit: the profiles then still exist in the backup file. */
+  isUneditedRestore: z.boolean().optional(),
 });
 export type AppState = z.infer<typeof appStateSchema>;
 
