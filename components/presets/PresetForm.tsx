@@ -2,11 +2,11 @@ import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useServices } from '@/context/AppContext';
-import { useCurrentMonth } from '@/context/selectors';
+import { useToday } from '@/context/selectors';
 import { getFirstUsedMonth } from '@/domain/edits/ruleEdits';
-import { getFirstDate, LAST_DATE } from '@/domain/model/dates';
+import { getFirstDate, getMonth } from '@/domain/model/dates';
 import { dateSchema } from '@/domain/model/fields';
-import { getInForce } from '@/domain/model/history';
+import { findInForce, getInForce } from '@/domain/model/history';
 import type { Profile } from '@/domain/model/profile';
 import { buildPreset } from '@/domain/presets/buildPreset';
 import { applyPreset, type PresetRuleName } from '@/domain/presets/preset';
@@ -37,14 +37,15 @@ interface Props {
 export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
   const { t } = useLocale();
   const { createId } = useServices();
-  const currentMonth = useCurrentMonth();
+  const today = useToday();
+  const currentMonth = getMonth(today);
   const hasPastMonths = getFirstUsedMonth(profile) < currentMonth;
   const getRuleName = (nameKey: PresetRuleName) => t(`presets.ruleNames.${nameKey}`);
   const form = useSchemaForm(formSchema, {
     ...suggestPresetAnswers(
       presetId,
-      getInForce(profile.contractTerms, LAST_DATE),
-      profile.payRates.at(-1),
+      getInForce(profile.contractTerms, today),
+      findInForce(profile.payRates, today) ?? profile.payRates[0],
     ),
     startDate: hasPastMonths ? getFirstDate(currentMonth) : undefined,
   });
@@ -53,6 +54,7 @@ export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
     onApply(
       applyPreset(profile, buildPreset(answers), {
         startDate: answers.startDate,
+        today,
         createId,
         getRuleName,
       }),

@@ -70,7 +70,7 @@ export function PresetPreview({ profile, getRuleName }: Props) {
       {replacedNames.size > 0 && (
         <Notice
           kind="warning"
-          message={t('presets.replaces', { names: [...replacedNames].join(', ') })}
+          message={`${t('presets.replaces', { names: [...replacedNames].join(', ') })} ${t('presets.resetsSettings')}`}
         />
       )}
       <Notice message={t('presets.contractDecides')} />

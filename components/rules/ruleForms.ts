@@ -63,7 +63,12 @@ export const RULE_FORMS: Record<RuleKind, RuleForm> = {
   },
   travel: { ...DAILY, icon: 'directions_car' },
   attendanceBonus: { ...DAILY, icon: 'how_to_reg' },
-  monthlyAllowance: { icon: 'payments', helpTopic: 'monthlyRules', Fields: MonthlyAllowanceFields },
+  monthlyAllowance: {
+    icon: 'payments',
+    helpTopic: 'monthlyRules',
+    Fields: MonthlyAllowanceFields,
+    defaults: { isProrated: true },
+  },
   holidayBonus: { ...BONUS, icon: 'beach_access', defaults: { months: [6] } },
   christmasBonus: { ...BONUS, icon: 'redeem', defaults: { months: [11] } },
   oneTimeBonus: { ...BONUS, icon: 'workspace_premium' },

@@ -21,11 +21,11 @@ const MAIN_FIELDS = [
 ];
 
 /** Appears when other weekly hours call for another salary. Left empty, the salary changes in proportion. */
-function NewSalaryField({ index }: { index: number | undefined }) {
+function NewSalaryField() {
   const { t, formatAmount } = useLocale();
   const profile = useProfile();
   const terms = useLastValidValues(formSchema);
-  const suggested = terms && suggestPayRate(profile, terms, index);
+  const suggested = terms && suggestPayRate(profile, terms);
   if (!useIsFieldShown(['salaryCents'], suggested?.type === 'monthly')) return null;
   return (
     <AmountField
@@ -52,7 +52,7 @@ export function ContractForm({ index }: { index?: number }) {
       }
     >
       <WorkingTimeFields />
-      <NewSalaryField index={index} />
+      <NewSalaryField />
       <StateField />
       <MoreOptions outsideFields={MAIN_FIELDS}>
         <PayMethodFields />

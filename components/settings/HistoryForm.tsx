@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';
 
 import { useCurrentMonth, useProfile } from '@/context/selectors';
+import { replaceContractTerms } from '@/domain/edits/termEdits';
 import { removeAt } from '@/domain/model/collections';
 import { addMonths, getFirstDate } from '@/domain/model/dates';
 import type { Dated } from '@/domain/model/history';
@@ -57,7 +58,10 @@ export function HistoryForm<Entry extends Dated>({
 
   function deleteEntry(deletedIndex: number) {
     return tryEditProfile(
-      () => ({ [historyName]: removeAt<Dated>(history, deletedIndex) }),
+      (profile) =>
+        historyName === 'contractTerms'
+          ? replaceContractTerms(profile, removeAt(profile.contractTerms, deletedIndex))
+          : { [historyName]: removeAt<Dated>(history, deletedIndex) },
       t('common.entryDeleted'),
     );
   }

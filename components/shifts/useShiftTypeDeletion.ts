@@ -5,6 +5,7 @@ import {
   listExclusiveRules,
 } from '@/domain/edits/shiftTypeEdits';
 import { removeById } from '@/domain/model/collections';
+import { supportsShiftTypes } from '@/domain/model/rules/rule';
 import type { ShiftType } from '@/domain/model/shift';
 import { useLocale } from '@/locales/LocaleContext';
 import { useAskQuestion } from '@/ui/Dialog';
@@ -23,9 +24,13 @@ export function useShiftTypeDeletion(): (shiftType: ShiftType) => Promise<FormOu
     const dayCount = listDatesWithShiftType(profile, id).length;
     const otherTypes = removeById(profile.shiftTypes, id);
     const ruleNames = listExclusiveRules(profile, id).map((rule) => rule.name);
+    const hasLimitedRules = profile.rules.some(
+      (rule) => supportsShiftTypes(rule) && rule.shiftTypeIds,
+    );
     const sentences = [
       dayCount > 0 ? t('shifts.inUse', { count: dayCount }) : t('shifts.notInUse'),
       dayCount > 0 && t(otherTypes.length > 0 ? 'shifts.reassignHint' : 'shifts.noReplacement'),
+      dayCount > 0 && hasLimitedRules && t('shifts.replacementRules'),
       ruleNames.length > 0 && t('shifts.deletesRules', { names: ruleNames.join(', ') }),
     ];
     const answer = await askQuestion<{ replacement?: ShiftType }>({

@@ -1,4 +1,5 @@
 import { usePayroll } from '@/context/selectors';
+import { listSlipRules } from '@/domain/comparison/slipDifferences';
 import { CONTRIBUTION_KINDS, TAX_KINDS } from '@/domain/earnings/line';
 import { omitKey } from '@/domain/model/collections';
 import type { IsoMonth } from '@/domain/model/dates';
@@ -27,14 +28,9 @@ export function SlipForm({ month }: { month: IsoMonth }) {
   const { t, formatMonth } = useLocale();
   const payroll = usePayroll();
   const { editProfile, tryEditProfile } = useProfileEdits();
-  const { slips, rules } = payroll.profile;
+  const { slips } = payroll.profile;
   const stored = slips[month];
   const form = useSchemaForm(slipSchema, { allowanceCents: {}, ...stored });
-  const { payLines } = payroll.getStatement(month);
-  const allowanceRules = rules.filter(
-    ({ id }) =>
-      payLines.some(({ ruleId }) => ruleId === id) || stored?.allowanceCents?.[id] !== undefined,
-  );
   return (
     <FormPage
       form={form}
@@ -53,7 +49,7 @@ export function SlipForm({ month }: { month: IsoMonth }) {
       </Row>
       <MoreOptions label={t('slip.moreFigures')} outsideFields={['totalGrossCents', 'netCents']}>
         <DurationField name="workedMinutes" label={t('slip.fields.workedMinutes')} />
-        {allowanceRules.map(({ id, name }) => (
+        {listSlipRules(payroll, month).map(({ id, name }) => (
           <AmountField key={id} name={`allowanceCents.${id}`} label={name} />
         ))}
         {OPTIONAL_AMOUNTS.map((figure) => (

@@ -1,5 +1,6 @@
 import { usePayroll } from '@/context/selectors';
-import { getMonthNumber, type IsoMonth } from '@/domain/model/dates';
+import { groupBy } from '@/domain/model/collections';
+import { getMonthNumber, getYear, type IsoMonth } from '@/domain/model/dates';
 import {
   listIncompleteSourceMonths,
   listStatementNotices,
@@ -35,9 +36,12 @@ function describeNotice(
         }),
       };
     case 'estimatedMonths': {
-      const months = notice.months
-        .map((month) => formatShortMonthName(getMonthNumber(month)))
-        .join(', ');
+      const months = [...groupBy(notice.months, getYear)]
+        .map(
+          ([year, group]) =>
+            `${group.map(getMonthNumber).map(formatShortMonthName).join(', ')} ${year}`,
+        )
+        .join('; ');
       return { kind: 'info', message: t('statement.notices.estimatedMonths', { months }) };
     }
     case 'minijobLimit': {

@@ -4,7 +4,9 @@ import { usePayroll } from '@/context/selectors';
 import type { PayTotals } from '@/domain/comparison/payDifference';
 import { calculateWhatIf, type WhatIfOutcome, type WhatIfResult } from '@/domain/comparison/whatIf';
 import { type WhatIfChange, whatIfChangeSchema } from '@/domain/comparison/whatIfChange';
+import { getMonth } from '@/domain/model/dates';
 import { ValidationError } from '@/domain/model/validation';
+import { listIncompleteSourceMonths } from '@/domain/statement/notices';
 import type { Payroll } from '@/domain/statement/payroll';
 import { describeValidationError } from '@/locales/descriptions/errors';
 import { formatSignedDuration } from '@/locales/formatting';
@@ -17,6 +19,7 @@ import { Row } from '@/ui/Stack';
 import { Caption, getSignTone } from '@/ui/Text';
 import { ValueRow } from '@/ui/ValueRow';
 
+import { IncompleteMonthNotice } from '../calendar/IncompleteMonthNotice';
 import { useValidValues } from '../form/useSchemaForm';
 
 function OutcomeSection({ title, outcome }: { title: string; outcome: WhatIfOutcome }) {
@@ -93,15 +96,21 @@ export function WhatIfResults() {
   const payroll = usePayroll();
   const change = useValidValues(whatIfChangeSchema);
   const result = useMemo(() => change && tryWhatIf(payroll, change), [payroll, change]);
-  if (!result) return <Notice message={t('whatIf.intro')} />;
+  if (!change || !result) return <Notice message={t('whatIf.intro')} />;
   if (result instanceof ValidationError)
     return <Notice kind="warning" message={describeValidationError(locale, result)} />;
-  if (!result.paidOutOutcome)
-    return <OutcomeSection title={t('whatIf.result')} outcome={result.outcome} />;
+  const { outcome, paidOutOutcome } = result;
+  const month = getMonth(change.date);
   return (
     <>
-      <OutcomeSection title={t('whatIf.ifPaidOut')} outcome={result.paidOutOutcome} />
-      <OutcomeSection title={t('whatIf.ifTimeOff')} outcome={result.outcome} />
+      {listIncompleteSourceMonths(payroll, month).includes(month) && (
+        <IncompleteMonthNotice month={month} />
+      )}
+      {paidOutOutcome && <OutcomeSection title={t('whatIf.ifPaidOut')} outcome={paidOutOutcome} />}
+      <OutcomeSection
+        title={t(paidOutOutcome ? 'whatIf.ifTimeOff' : 'whatIf.result')}
+        outcome={outcome}
+      />
     </>
   );
 }

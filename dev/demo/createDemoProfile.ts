@@ -111,6 +111,7 @@ export function createDemoProfile(
   const withPreset = worker.preset
     ? applyPreset(emptyProfile, buildPreset(worker.preset), {
         startDate: undefined,
+        today,
         createId,
         getRuleName: (key) => locale.t(`presets.ruleNames.${key}`),
       })

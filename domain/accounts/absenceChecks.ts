@@ -33,6 +33,7 @@ export function findUndecidedVacationCredit(profile: Profile, dates: readonly Is
   return undefined;
 }
 
+/** Sick days after the sixth week are stored as `unpaid`, so the search continues across those. */
 function listAdjacentSickDates({ days }: Profile, sickDate: IsoDate, direction: 1 | -1): IsoDate[] {
   const dates: IsoDate[] = [];
   let dayOffCount = 0;
@@ -42,9 +43,10 @@ function listAdjacentSickDates({ days }: Profile, sickDate: IsoDate, direction: 
     date = addDays(date, direction)
   ) {
     const status = days[date]?.status;
-    if (status && status !== 'sick' && !isDayOff(status)) break;
+    const isAbsent = status === 'sick' || status === 'unpaid';
+    if (status && !isAbsent && !isDayOff(status)) break;
     if (status === 'sick') dates.push(date);
-    dayOffCount = status === 'sick' ? 0 : dayOffCount + 1;
+    dayOffCount = isAbsent ? 0 : dayOffCount + 1;
   }
   return dates;
 }

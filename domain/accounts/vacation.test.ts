@@ -1,4 +1,5 @@
 import { setDayStatus } from '@/domain/edits/dayEdits';
+import { changeContractTerms } from '@/domain/edits/termEdits';
 import { listDates } from '@/domain/model/dates';
 import { createPayroll } from '@/domain/statement/payroll';
 import { buildPayroll, buildProfile } from '@/test/buildProfile';
@@ -80,3 +81,24 @@ test.each([
     ).toBe(dayCount);
   },
 );
+
+test('one rostered month without vacation carries nothing over', () => {
+  const rotation = { pattern: 'T', startDate: '2026-11-01', endDate: '2026-11-30' };
+
+  expect(calculateVacation({ rotation }).carriedOverDayCount).toBe(0);
+});
+
+test('a year that is rostered from the start of the employment carries over', () => {
+  const rotation = { pattern: 'T', startDate: '2026-11-01', endDate: '2026-11-30' };
+  const profile = { employmentStartDate: '2026-11-01' };
+
+  expect(calculateVacation({ profile, rotation }).carriedOverDayCount).toBe(5);
+});
+
+test('30 days until November and 18 from December make 29', () => {
+  const profile = changeContractTerms(buildProfile(), '2027-12-01', { vacationDaysPerYear: 18 });
+
+  expect(
+    calculateVacationYear(createPayroll(profile), 2027, '2027-02-10').entitlementDayCount,
+  ).toBe(29);
+});

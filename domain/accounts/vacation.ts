@@ -4,14 +4,20 @@ import dayjs from 'dayjs';
 import { sumBy, toHundredths } from '../model/arithmetic';
 import {
   type DateRange,
+  getMonth,
   getYear,
   getYearRange,
   type IsoDate,
   LAST_DATE,
+  listMonths,
   listMonthsInYear,
 } from '../model/dates';
-import { getInForce } from '../model/history';
-import { findEmployedRange, findFirstStatusDate, type Profile } from '../model/profile';
+import {
+  findEmployedRange,
+  findFirstStatusDate,
+  getMonthEndTerms,
+  type Profile,
+} from '../model/profile';
 import type { DayTime } from './dayTime';
 import type { Timesheet } from './timesheet';
 
@@ -36,19 +42,33 @@ function countFullMonths({ startDate, endDate }: DateRange): number {
   return dayjs(endDate).add(1, 'day').diff(startDate, 'month');
 }
 
+/** Terms that change during the year count for the months at whose end they are in force. */
+function averageVacationDaysPerYear(profile: Profile, { startDate, endDate }: DateRange): number {
+  const months = listMonths(getMonth(startDate), getMonth(endDate));
+  return (
+    sumBy(months, (month) => getMonthEndTerms(profile, month).vacationDaysPerYear) / months.length
+  );
+}
+
 /** BUrlG § 5. */
 function calculateEntitlementDayCount(profile: Profile, year: number): number {
   const range = findEmployedRange(profile, getYearRange(year));
   if (!range) return 0;
-  const { vacationDaysPerYear } = getInForce(profile.contractTerms, range.endDate);
+  const vacationDaysPerYear = averageVacationDaysPerYear(profile, range);
   const { employmentStartDate: startDate, employmentEndDate: endDate } = profile;
   const isShort =
     !!startDate && !!endDate && countFullMonths({ startDate, endDate }) < WAITING_MONTH_COUNT;
   if (!isShort && range.startDate < `${year}-07-01` && range.endDate > `${year}-06-30`)
-    return vacationDaysPerYear;
+    return toHundredths(vacationDaysPerYear) / 100;
 
   const dayCount = (vacationDaysPerYear * countFullMonths(range)) / 12;
   return dayCount % 1 >= 0.5 ? Math.ceil(dayCount) : toHundredths(dayCount) / 100;
+}
+
+function listVacationDays(timesheet: Timesheet, year: number): DayTime[] {
+  return listMonthsInYear(year).flatMap((month) =>
+    timesheet.getMonthTime(month).days.filter((day) => day.vacationDayCount > 0),
+  );
 }
 
 function calculateYear(
@@ -63,9 +83,7 @@ function calculateYear(
     carriedOverDayCount = Math.max(previousRemainingDayCount, 0),
     isCarryOverExpired = false,
   } = profile.vacationYears[year] ?? {};
-  const days = listMonthsInYear(year).flatMap((month) =>
-    timesheet.getMonthTime(month).days.filter((day) => day.vacationDayCount > 0),
-  );
+  const days = listVacationDays(timesheet, year);
   const countDaysUntil = (lastDate: IsoDate) =>
     sumBy(days, (day) => (day.date <= lastDate ? day.vacationDayCount : 0));
 
@@ -89,7 +107,17 @@ function calculateYear(
   };
 }
 
-/** Unused days carry over from the first year that has a status or an override. */
+/** A year that is rostered only in part and has no vacation says nothing about what was left of it. */
+function getFirstRecordedYear(timesheet: Timesheet): number {
+  const firstDate = findFirstStatusDate(timesheet.profile) ?? LAST_DATE;
+  const year = getYear(firstDate);
+  const { startDate = firstDate } = findEmployedRange(timesheet.profile, getYearRange(year)) ?? {};
+  const isRecorded =
+    getMonth(firstDate) <= getMonth(startDate) || listVacationDays(timesheet, year).length > 0;
+  return isRecorded ? year : year + 1;
+}
+
+/** Unused days carry over from the first year that is recorded or has an override. */
 export function calculateVacationYear(
   timesheet: Timesheet,
   year: number,
@@ -97,7 +125,7 @@ export function calculateVacationYear(
 ): VacationYear {
   const { profile } = timesheet;
   const firstYear = Math.min(
-    getYear(findFirstStatusDate(profile) ?? LAST_DATE),
+    getFirstRecordedYear(timesheet),
     ...Object.keys(profile.vacationYears).map(Number),
   );
   let remainingDayCount = 0;

@@ -1,3 +1,5 @@
+import { saveRule } from '@/domain/edits/ruleEdits';
+import { createPayroll } from '@/domain/statement/payroll';
 import { describeVerdict } from '@/locales/descriptions/slip';
 import { createLocale } from '@/locales/locale';
 import { buildPayroll, NIGHT_RULE, SALARY, SUNDAY_RULE } from '@/test/buildProfile';
@@ -120,4 +122,23 @@ test('an incomplete month gets no verdict', () => {
   const rotation = { ...SCENARIO.rotation, endDate: '2027-02-20' };
 
   expect(getVerdict(createSlip({}), { rotation })).toEqual({ type: 'incomplete', months: [MONTH] });
+});
+
+test("a slip's allowance is compared with the rule's next version after an edit", () => {
+  const { profile } = buildPayroll({
+    rules: [NIGHT_RULE],
+    days: { '2027-02-02': { shifts: ['N'] } },
+  });
+  const edited = saveRule(
+    profile,
+    { ...profile.rules[0], percent: 20 },
+    '2027-02-01',
+    () => 'next',
+  );
+
+  const { differences } = diagnoseSlip(createPayroll(edited), MONTH, {
+    allowanceCents: { Night: 3000 },
+  });
+
+  expect(differences).toMatchObject([{ ruleName: 'Night', difference: 0 }]);
 });

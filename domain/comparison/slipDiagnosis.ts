@@ -34,8 +34,8 @@ function listCauses(
     : listDeductionHypotheses;
   return listHypotheses(payroll, month, slip)
     .filter(
-      ({ createProfile }) =>
-        !listSlipDifferences(createPayroll(createProfile(), payroll), month, slip).some(
+      ({ createAssumedProfile }) =>
+        !listSlipDifferences(createPayroll(createAssumedProfile(), payroll), month, slip).some(
           exceedsRounding,
         ),
     )

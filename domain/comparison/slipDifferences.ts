@@ -1,11 +1,8 @@
-import {
-  CONTRIBUTION_KINDS,
-  sumAmountsOfKind,
-  sumAmountsOfRule,
-  TAX_KINDS,
-} from '../earnings/line';
+import { CONTRIBUTION_KINDS, sumAmounts, sumAmountsOfKind, TAX_KINDS } from '../earnings/line';
+import { groupBy } from '../model/collections';
 import type { IsoMonth } from '../model/dates';
 import type { Slip } from '../model/records';
+import type { Rule } from '../model/rules/rule';
 import type { Payroll } from '../statement/payroll';
 
 export type SlipField = keyof Slip;
@@ -19,6 +16,18 @@ export interface SlipDifference {
   calculatedValue: number;
   /** Slip minus calculated. */
   difference: number;
+}
+
+/** Lists one rule for each name that the month's slip has or its statement pays. */
+export function listSlipRules(payroll: Payroll, month: IsoMonth): Rule[] {
+  const { rules, slips } = payroll.profile;
+  const { payLines } = payroll.getStatement(month);
+  return [...groupBy(rules, ({ name }) => name).values()].flatMap(
+    (versions) =>
+      versions.find(({ id }) => slips[month]?.allowanceCents?.[id] !== undefined) ??
+      versions.find(({ id }) => payLines.some(({ ruleId }) => ruleId === id)) ??
+      [],
+  );
 }
 
 /** Compares each figure that the user entered, in the order in which payroll derives them. */
@@ -40,7 +49,10 @@ export function listSlipDifferences(
       field: 'allowanceCents' as const,
       ruleName: name,
       slipValue: slip.allowanceCents?.[id],
-      calculatedValue: sumAmountsOfRule(statement.payLines, id),
+      // The versions of an edited rule share its name, and a slip prints them as one line.
+      calculatedValue: sumAmounts(
+        statement.payLines.filter((line) => line.ruleId && line.name === name),
+      ),
     })),
     pairField('totalGrossCents', statement.totalGrossCents),
     pairField('taxableGrossCents', statement.taxableGrossCents),

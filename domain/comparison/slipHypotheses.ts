@@ -33,7 +33,7 @@ export type SlipCause =
 
 export interface Hypothesis {
   cause: SlipCause;
-  createProfile: () => Profile;
+  createAssumedProfile: () => Profile;
 }
 
 /** Both halves of a split rule keep its id, so that they still form one line. */
@@ -83,14 +83,14 @@ function listShiftHypotheses(
   const shifts = listValuedShifts(payroll, month);
   const identifyShifts = (group: typeof shifts) =>
     group.map(({ date, shiftTypeId }) => ({ date, shiftTypeId }));
-  const missingGroups = groupBy(
+  const missingShiftGroups = groupBy(
     shifts.filter(
       (shift) =>
         shift.otherShifts.length > 0 || shift.dayCents <= missingCents + SHARE_TOLERANCE_CENTS,
     ),
     (shift) => (shift.otherShifts.length > 0 ? shift : `${shift.dayCents}/${shift.minutesInMonth}`),
   );
-  const unpaidGroups = groupBy(
+  const missingAllowanceGroups = groupBy(
     shifts.filter(
       (shift) =>
         shift.allowanceCents > 0 &&
@@ -99,13 +99,13 @@ function listShiftHypotheses(
     (shift) => shift.allowanceCents,
   );
   return [
-    ...[...missingGroups.values()].map((group): Hypothesis => ({
+    ...[...missingShiftGroups.values()].map((group): Hypothesis => ({
       cause: { type: 'missingShift', shifts: identifyShifts(group) },
-      createProfile: () => setWorkedShifts(profile, group[0].date, group[0].otherShifts),
+      createAssumedProfile: () => setWorkedShifts(profile, group[0].date, group[0].otherShifts),
     })),
-    ...[...unpaidGroups.values()].map((group): Hypothesis => ({
+    ...[...missingAllowanceGroups.values()].map((group): Hypothesis => ({
       cause: { type: 'missingShiftAllowances', shifts: identifyShifts(group) },
-      createProfile: () => suspendShiftRules(profile, group[0].date),
+      createAssumedProfile: () => suspendShiftRules(profile, group[0].date),
     })),
   ];
 }
@@ -116,7 +116,8 @@ function listDelayHypotheses({ profile }: Payroll, month: IsoMonth): Hypothesis[
     (delay) => delay !== getMonthEndTerms(profile, month).allowanceDelayMonths,
   ).map((delay) => ({
     cause: { type: 'allowanceDelay', delayMonthCount: delay },
-    createProfile: () => changeContractTerms(profile, startDate, { allowanceDelayMonths: delay }),
+    createAssumedProfile: () =>
+      changeContractTerms(profile, startDate, { allowanceDelayMonths: delay }),
   }));
 }
 
@@ -147,7 +148,7 @@ function listExtraRateHypotheses(payroll: Payroll, month: IsoMonth, slip: Slip):
   return [
     {
       cause: { type: 'healthExtraRate', percent },
-      createProfile: () =>
+      createAssumedProfile: () =>
         changeTaxTerms(payroll.profile, undefined, { healthExtraPercent: percent }),
     },
   ];
@@ -166,12 +167,12 @@ export function listDeductionHypotheses(
     ...TAX_CLASSES.filter((taxClass) => taxClass !== taxpayer.taxClass).map(
       (taxClass): Hypothesis => ({
         cause: { type: 'taxClass', taxClass },
-        createProfile: () => changeTaxTerms(profile, undefined, { taxClass }),
+        createAssumedProfile: () => changeTaxTerms(profile, undefined, { taxClass }),
       }),
     ),
     {
       cause: { type: 'childlessSurcharge', isCharged },
-      createProfile: () =>
+      createAssumedProfile: () =>
         changeTaxTerms({ ...profile, birthDate: undefined }, undefined, {
           isParent: !isCharged,
           childrenUnder25Count: 0,

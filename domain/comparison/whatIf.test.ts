@@ -64,3 +64,12 @@ test('a shift that would overlap is refused', () => {
     }),
   ).toThrow('shiftOverlap');
 });
+
+test('a raise of a tenth also lifts a later salary by a tenth', () => {
+  const payRates = [SALARY, { ...SALARY, amountCents: 400000, validFrom: '2027-05-01' }];
+  const raise = { type: 'raise', date: '2027-02-01', wageCents: 382800 };
+
+  const { months } = calculateWhatIf(buildPayroll({ payRates }), raise).outcome;
+
+  expect(months.at(-1).difference.totalGrossCents).toBe(40000);
+});

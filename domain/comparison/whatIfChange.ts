@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import type { Timesheet } from '../accounts/timesheet';
 import { setWorkedShifts, updateDays } from '../edits/dayEdits';
-import { changeContractTerms, changeTaxTerms, scalePayRate } from '../edits/termEdits';
-import { divideAndRound } from '../model/arithmetic';
+import { changeContractTerms, changeTaxTerms, replaceContractTerms } from '../edits/termEdits';
 import { findById } from '../model/collections';
 import {
   getLastDate,
@@ -15,7 +14,7 @@ import {
 } from '../model/dates';
 import { isWorkedStatus } from '../model/day';
 import { centsSchema, dateSchema, idSchema, minutesSchema } from '../model/fields';
-import { changeHistoryFrom, findInForce, getInForce, saveHistoryEntry } from '../model/history';
+import { changeHistoryFrom, findInForce } from '../model/history';
 import type { Profile } from '../model/profile';
 import { createShift, getShiftInterval, type Shift } from '../model/shift';
 import { TAX_CLASSES, weeklyHoursSchema } from '../model/terms';
@@ -86,35 +85,22 @@ function addExtraHours(timesheet: Timesheet, month: IsoMonth, minutes: number): 
   });
 }
 
-/** The allowance base rises in proportion, as it does in a collective pay round. */
+/** The allowance base and later pay rates rise in proportion, as they do in a collective pay round. */
 function addRaise(profile: Profile, date: IsoDate, amountCents: number): Profile {
-  const payRate = findInForce(profile.payRates, date);
-  if (!payRate) throw new ValidationError('noPayRate', ['date']);
-  const allowanceBaseCents =
-    payRate.allowanceBaseCents && payRate.amountCents > 0
-      ? divideAndRound(payRate.allowanceBaseCents * amountCents, payRate.amountCents)
-      : payRate.allowanceBaseCents;
-  const otherRates = profile.payRates.filter(({ validFrom }) => validFrom !== date);
-  return {
-    ...profile,
-    payRates: saveHistoryEntry(otherRates, {
-      ...payRate,
-      validFrom: date,
-      amountCents,
-      allowanceBaseCents,
-    }),
-  };
+  const currentCents = findInForce(profile.payRates, date)?.amountCents;
+  if (!currentCents) throw new ValidationError('noPayRate', ['date']);
+  const raiseCents = (cents: number) => Math.round(cents * (amountCents / currentCents));
+  const payRates = changeHistoryFrom(profile.payRates, date, (payRate) => ({
+    ...payRate,
+    amountCents: raiseCents(payRate.amountCents),
+    allowanceBaseCents: payRate.allowanceBaseCents && raiseCents(payRate.allowanceBaseCents),
+  }));
+  return { ...profile, payRates };
 }
 
 function changeWeeklyHours(profile: Profile, date: IsoDate, weeklyTargetHours: number): Profile {
-  const payRates = changeHistoryFrom(profile.payRates, date, (payRate) =>
-    scalePayRate(
-      payRate,
-      getInForce(profile.contractTerms, payRate.validFrom ?? date).weeklyTargetHours,
-      weeklyTargetHours,
-    ),
-  );
-  return { ...changeContractTerms(profile, date, { weeklyTargetHours }), payRates };
+  const { contractTerms } = changeContractTerms(profile, date, { weeklyTargetHours });
+  return replaceContractTerms(profile, contractTerms);
 }
 
 export function addTimePayout(profile: Profile, month: IsoMonth, minutes: number): Profile {

@@ -1,7 +1,7 @@
 /** Allowances continue during vacation (BUrlG § 11) and sickness (EFZG § 4), fully taxable. */
 import { divideAndRound, sumBy } from '../model/arithmetic';
 import { addMonths, type IsoMonth, listMonths } from '../model/dates';
-import { isPaidSickOrLeave, type PaidDay } from './basePay';
+import { isPaidSickOrLeave, type PayableDay } from './basePay';
 import { calculateDaysCents, createLine, type Line, sumAmounts, sumQuantities } from './line';
 import type { WorkSource } from './monthWork';
 import { calculatePlannedAllowances } from './shiftAllowances';
@@ -15,13 +15,14 @@ function createAverageLine(
   source: WorkSource,
   month: IsoMonth,
   kind: AbsenceKind,
-  absentDays: readonly PaidDay[],
+  absentDays: readonly PayableDay[],
 ): Line | undefined {
   const months = listMonths(addMonths(month, -AVERAGE_MONTH_COUNT), addMonths(month, -1));
   const workedDayCount = sumBy(
     months,
     (earlierMonth) =>
-      source.getMonthTime(earlierMonth).days.filter((day) => day.workedMinutes > 0).length,
+      source.getMonthWork(earlierMonth).payableDays.filter(({ day }) => day.workedMinutes > 0)
+        .length,
   );
   if (workedDayCount === 0) return undefined;
   const totalCents = sumBy(months, (earlierMonth) =>
@@ -44,10 +45,10 @@ function calculateLines(
   source: WorkSource,
   month: IsoMonth,
   kind: AbsenceKind,
-  absentDays: readonly PaidDay[],
+  absentDays: readonly PayableDay[],
 ): Line[] {
   if (absentDays.length === 0) return [];
-  const getMethod = ({ day }: PaidDay) => day.terms[`${kind}Method`];
+  const getMethod = ({ day }: PayableDay) => day.terms[`${kind}Method`];
   const averageDays = absentDays.filter((absentDay) => getMethod(absentDay) === 'average');
   const averageLine =
     averageDays.length > 0 ? createAverageLine(source, month, kind, averageDays) : undefined;
@@ -70,9 +71,11 @@ function calculateLines(
 }
 
 export function calculateAbsenceAllowances(source: WorkSource, month: IsoMonth): Line[] {
-  const { paidDays } = source.getMonthWork(month);
-  const vacationDays = paidDays.filter(({ day }) => day.vacationDayCount > 0);
-  const sickDays = paidDays.filter(({ day }) => day.creditedMinutes > 0 && isPaidSickOrLeave(day));
+  const { payableDays } = source.getMonthWork(month);
+  const vacationDays = payableDays.filter(({ day }) => day.vacationDayCount > 0);
+  const sickDays = payableDays.filter(
+    ({ day }) => day.creditedMinutes > 0 && isPaidSickOrLeave(day),
+  );
   return [
     ...calculateLines(source, month, 'vacationAllowance', vacationDays),
     ...calculateLines(source, month, 'sickAllowance', sickDays),

@@ -6,24 +6,24 @@ import { findInForce } from '../model/history';
 import { createLine, type Line, type LineKind, priceMinutes, sumQuantities } from './line';
 import { getHourlyRateCents, isPaidByWorkedHours, type PayTerms, toHourlyAmount } from './rates';
 
-export interface PaidDay {
+export interface PayableDay {
   day: DayTime;
   /** Days under the same pay rate and terms share one object. */
   payTerms: PayTerms;
 }
 
 /** Lists the month's days that lie within the employment and have a pay rate. */
-export function listPaidDays(timesheet: Timesheet, month: IsoMonth): PaidDay[] {
-  const paidDays: PaidDay[] = [];
+export function listPayableDays(timesheet: Timesheet, month: IsoMonth): PayableDay[] {
+  const payableDays: PayableDay[] = [];
   let payTerms: PayTerms | undefined;
   for (const day of timesheet.getMonthTime(month).days) {
     const payRate = findInForce(timesheet.profile.payRates, day.date);
     if (!payRate || !day.isEmployed) continue;
     if (payTerms?.payRate !== payRate || payTerms.terms !== day.terms)
       payTerms = { payRate, terms: day.terms };
-    paidDays.push({ day, payTerms });
+    payableDays.push({ day, payTerms });
   }
-  return paidDays;
+  return payableDays;
 }
 
 export function isPaidSickOrLeave({ status }: DayTime): boolean {
@@ -40,8 +40,8 @@ function getHolidayMinutes(day: DayTime): number {
 }
 
 /** Pays the days that are paid by worked hours: one line for each kind of time and each rate. */
-export function calculateHourlyPay(paidDays: readonly PaidDay[]): Line[] {
-  const hourlyDays = paidDays.filter(({ payTerms }) => isPaidByWorkedHours(payTerms));
+export function calculateHourlyPay(payableDays: readonly PayableDay[]): Line[] {
+  const hourlyDays = payableDays.filter(({ payTerms }) => isPaidByWorkedHours(payTerms));
   const daysByRate = groupBy(hourlyDays, ({ payTerms }) => getHourlyRateCents(payTerms));
   const createLines = (kind: LineKind, getMinutes: (day: DayTime) => number) =>
     [...daysByRate].map(([rateCents, group]) => {

@@ -8,6 +8,7 @@ import { calculateFixedPay } from './fixedPay';
 import { hasAmount, type Line } from './line';
 import type { WorkSource } from './monthWork';
 import { calculateOvertimeAllowances } from './overtimeAllowances';
+import { prorateAllowance } from './proration';
 
 interface MonthEarnings {
   baseLines: Line[];
@@ -22,17 +23,18 @@ export interface EarningsSource extends WorkSource {
 }
 
 function calculateEarnings(source: WorkSource, month: IsoMonth): MonthEarnings {
-  const { paidDays, hourlyLines, shiftLines, otherPayLines, afterNetLines } =
-    source.getMonthWork(month);
+  const { hourlyLines, shiftLines, otherPayLines, afterNetLines } = source.getMonthWork(month);
+  const prorateLines = (lines: Line[]) =>
+    lines.map((line) => prorateAllowance(source, month, line)).filter(hasAmount);
   return {
-    baseLines: [...hourlyLines, ...calculateFixedPay(source, month, paidDays)].filter(hasAmount),
+    baseLines: [...hourlyLines, ...calculateFixedPay(source, month)].filter(hasAmount),
     allowanceLines: [
       ...shiftLines,
       ...calculateOvertimeAllowances(source, month),
       ...calculateAbsenceAllowances(source, month),
     ].filter(hasAmount),
-    otherPayLines,
-    afterNetLines,
+    otherPayLines: prorateLines(otherPayLines),
+    afterNetLines: prorateLines(afterNetLines),
   };
 }
 

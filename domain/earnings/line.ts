@@ -36,6 +36,11 @@ export interface PercentShare {
   percent: number;
 }
 
+export interface MonthPart {
+  monthlyCents: number;
+  dayCount: number;
+}
+
 export type Formula =
   | { type: 'fixed' }
   | ({ type: 'time'; minutes: number } & HourlyAmount)
@@ -46,7 +51,7 @@ export type Formula =
       /** Set when `dailyCents` is an average of earlier months. */
       average?: { totalCents: number; workedDayCount: number };
     }
-  | { type: 'salary'; parts: { monthlyCents: number; dayCount: number }[]; monthDayCount: number }
+  | { type: 'salary'; parts: MonthPart[]; monthDayCount: number }
   | { type: 'percent'; shares: PercentShare[] }
   | {
       type: 'wageTax';
@@ -93,6 +98,8 @@ export interface Line {
   /** Set when the line belongs to an earlier month: a delayed allowance, or the March clause. */
   earnedMonth?: IsoMonth;
   formula: Formula;
+  /** Set when a bonus is reduced to this many twelfths of what `formula` gives. */
+  employedMonthCount?: number;
   days: LineDay[];
   /** Undefined when only the contract governs the line. */
   legalBasis?: string;

@@ -7,7 +7,7 @@ import { memoize } from '../model/memoize';
 import type { Profile } from '../model/profile';
 import { isShiftRule } from '../model/rules/rule';
 import { selectTaxTable } from '../tax/taxTables';
-import { calculateHourlyPay, listPaidDays, type PaidDay } from './basePay';
+import { calculateHourlyPay, listPayableDays, type PayableDay } from './basePay';
 import { listCalendarDays } from './calendarDays';
 import { calculateDailyPay } from './dailyPay';
 import { hasAmount, type Line, type LineKind, sumAmounts } from './line';
@@ -33,7 +33,7 @@ interface ShiftPay {
 }
 
 interface MonthWork extends ShiftPay {
-  paidDays: PaidDay[];
+  payableDays: PayableDay[];
   hourlyLines: Line[];
   /** Daily and monthly rules, expenses and adjustments. */
   otherPayLines: Line[];
@@ -48,14 +48,14 @@ export interface WorkSource extends Timesheet {
 function calculateShiftPay(
   timesheet: Timesheet,
   month: IsoMonth,
-  paidDays: readonly PaidDay[],
+  payableDays: readonly PayableDay[],
   supplementCents: number,
 ): ShiftPay {
   if (!timesheet.getMonthTime(month).hasStatus) return { shifts: [], shiftLines: [] };
   const rules = timesheet.profile.rules.filter(isShiftRule);
   const { exemptions } = selectTaxTable(month, timesheet.profile.taxYear);
   const calendarDays = listCalendarDays(timesheet, month);
-  const shifts = segmentShifts(rules, calendarDays, paidDays);
+  const shifts = segmentShifts(rules, calendarDays, payableDays);
   const workedShifts = shifts.filter(
     ({ day, hasPayments }) => hasPayments && day.workedMinutes > 0,
   );
@@ -71,12 +71,12 @@ function calculateShiftPay(
 
 function calculateMonthWork(timesheet: Timesheet, month: IsoMonth): MonthWork {
   const { profile } = timesheet;
-  const paidDays = listPaidDays(timesheet, month);
+  const payableDays = listPayableDays(timesheet, month);
   const monthlyRules = listActiveMonthlyRules(profile, month);
   const daily = calculateDailyPay(
     profile,
     month,
-    paidDays.map(({ day }) => day),
+    payableDays.map(({ day }) => day),
   );
   const monthly = calculateMonthlyPay(profile, month, monthlyRules);
   const otherPayLines = [...daily.payLines, ...monthly.payLines].filter(hasAmount);
@@ -85,9 +85,9 @@ function calculateMonthWork(timesheet: Timesheet, month: IsoMonth): MonthWork {
     sumAmounts(otherPayLines.filter(({ kind }) => SUPPLEMENT_KINDS.includes(kind))) +
     sumBy(pensionRules, getEmployerPensionCents);
   return {
-    paidDays,
-    hourlyLines: timesheet.getMonthTime(month).hasStatus ? calculateHourlyPay(paidDays) : [],
-    ...calculateShiftPay(timesheet, month, paidDays, supplementCents),
+    payableDays,
+    hourlyLines: timesheet.getMonthTime(month).hasStatus ? calculateHourlyPay(payableDays) : [],
+    ...calculateShiftPay(timesheet, month, payableDays, supplementCents),
     otherPayLines,
     afterNetLines: [...daily.afterNetLines, ...monthly.afterNetLines].filter(hasAmount),
   };

@@ -13,11 +13,10 @@ import { isMonthlyRule } from '../model/rules/rule';
 import { isRuleActive } from '../model/rules/ruleBase';
 import { createLine, createRuleLine, type LineGroups } from './line';
 
-/** Lists the rules in force on the month's last day. Without employment or a pay rate there are none. */
+/** Lists the rules in force on the month's last employed day. Without a pay rate there are none. */
 export function listActiveMonthlyRules(profile: Profile, month: IsoMonth): MonthlyRule[] {
-  const range = getMonthRange(month);
-  if (!findEmployedRange(profile, range) || !findInForce(profile.payRates, range.endDate))
-    return [];
+  const range = findEmployedRange(profile, getMonthRange(month));
+  if (!range || !findInForce(profile.payRates, range.endDate)) return [];
   return profile.rules.filter(isMonthlyRule).filter((rule) => isRuleActive(rule, range.endDate));
 }
 

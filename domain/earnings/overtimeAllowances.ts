@@ -33,11 +33,16 @@ function listOvertimePeriods(timesheet: Timesheet, month: IsoMonth): OvertimePer
         .filter((day) => day.dailyTargetMinutes > 0)
         .map((day) => ({ date: day.date, minutes: day.workedMinutes - day.dailyTargetMinutes }));
     case 'week':
+      // The employment's last day ends its last week.
       return days
-        .filter((day) => day.weekday === SUNDAY)
-        .map(({ date }) => {
+        .filter(
+          (day) =>
+            day.isEmployed &&
+            (day.weekday === SUNDAY || day.date === timesheet.profile.employmentEndDate),
+        )
+        .map(({ date, weekday: lastWeekday }) => {
           const weekDays = WEEKDAYS.map((weekday) =>
-            timesheet.getDayTime(addDays(date, weekday - SUNDAY)),
+            timesheet.getDayTime(addDays(date, weekday - lastWeekday)),
           );
           return { date, minutes: sumDayTimes(weekDays).overtimeMinutes };
         });
@@ -47,11 +52,11 @@ function listOvertimePeriods(timesheet: Timesheet, month: IsoMonth): OvertimePer
 /** A rule's tier ends at the lowest threshold of a rule that pays more, or as much but is listed earlier. */
 function getTierEndMinutes(rules: readonly OvertimeRule[], rule: OvertimeRule): number {
   const ruleIndex = rules.indexOf(rule);
-  const strongerRules = rules.filter(
+  const higherPriorityRules = rules.filter(
     ({ percent }, index) =>
       percent > rule.percent || (percent === rule.percent && index < ruleIndex),
   );
-  return Math.min(...strongerRules.map(({ thresholdMinutes = 0 }) => thresholdMinutes));
+  return Math.min(...higherPriorityRules.map(({ thresholdMinutes = 0 }) => thresholdMinutes));
 }
 
 export function calculateOvertimeAllowances(timesheet: Timesheet, month: IsoMonth): Line[] {

@@ -8,7 +8,7 @@ import { getDayOfMonth, MINUTES_PER_DAY } from '../model/dates';
 import { appliesToShiftType, isRuleActive } from '../model/rules/ruleBase';
 import type { ShiftRule } from '../model/rules/shiftRules';
 import type { Shift } from '../model/shift';
-import type { PaidDay } from './basePay';
+import type { PayableDay } from './basePay';
 import type { CalendarDay } from './calendarDays';
 import { STATUTORY_BOUNDARIES } from './exemptionLimit';
 import type { HourlyAmount } from './line';
@@ -30,7 +30,7 @@ export interface Segment extends ShiftInterval {
   payments: RulePayment[];
 }
 
-export interface SegmentedShift extends PaidDay {
+export interface SegmentedShift extends PayableDay {
   dayOfMonth: number;
   shift: Shift;
   segments: Segment[];
@@ -68,13 +68,13 @@ function splitAtBoundaries(
 
 /** Adds a payment. Among rules that do not stack, it keeps the highest, and the earlier on a tie. */
 function addPayment(segment: Segment, payment: RulePayment): void {
-  const rival = isAdditive(payment.rule)
+  const competingPayment = isAdditive(payment.rule)
     ? undefined
     : segment.payments.find(({ rule }) => !isAdditive(rule));
-  if (!rival) {
+  if (!competingPayment) {
     segment.payments.push(payment);
-  } else if (payment.amount.hourlyMicroEuros > rival.amount.hourlyMicroEuros) {
-    segment.payments = [...segment.payments.filter((other) => other !== rival), payment];
+  } else if (payment.amount.hourlyMicroEuros > competingPayment.amount.hourlyMicroEuros) {
+    segment.payments = [...segment.payments.filter((other) => other !== competingPayment), payment];
   }
 }
 
@@ -108,12 +108,12 @@ function applyRule(schedule: RuleSchedule, segmentedShift: SegmentedShift): void
 export function segmentShifts(
   rules: readonly ShiftRule[],
   calendarDays: readonly CalendarDay[],
-  paidDays: readonly PaidDay[],
+  payableDays: readonly PayableDay[],
 ): SegmentedShift[] {
   const boundaries = listBoundaries(rules);
   const schedules = rules.map((rule) => createRuleSchedule(rule, calendarDays));
   const segmentedShifts: SegmentedShift[] = [];
-  for (const { day, payTerms } of paidDays) {
+  for (const { day, payTerms } of payableDays) {
     for (const shift of day.shifts) {
       const dayOfMonth = getDayOfMonth(day.date);
       const segments = splitAtBoundaries(listShiftIntervals(day.date, shift), boundaries);

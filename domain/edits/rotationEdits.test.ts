@@ -103,3 +103,11 @@ test('a month before the rotation is filled backwards in the same rhythm', () =>
     'N',
   ]);
 });
+
+test('a rotation puts no shift on the weekend inside a vacation that was booked earlier', () => {
+  const days = { '2027-01-15': { status: 'vacation' }, '2027-01-18': { status: 'vacation' } };
+
+  const profile = applyRotation(buildPayroll({ days }), ROTATION);
+
+  expect([profile.days['2027-01-16'], profile.days['2027-01-17']]).toEqual([undefined, undefined]);
+});

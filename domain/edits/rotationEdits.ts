@@ -1,7 +1,14 @@
 import type { Timesheet } from '../accounts/timesheet';
 import { findById } from '../model/collections';
-import { addDays, type IsoDate, type IsoMonth, listDates, toEpochDay } from '../model/dates';
-import type { DayEntry } from '../model/day';
+import {
+  addDays,
+  type IsoDate,
+  type IsoMonth,
+  listDates,
+  toEpochDay,
+  WEEKDAYS,
+} from '../model/dates';
+import { type DayEntry, isRostered } from '../model/day';
 import { isEmployedOn, type Profile } from '../model/profile';
 import type { Rotation } from '../model/records';
 import { createShift, type ShiftType } from '../model/shift';
@@ -51,6 +58,23 @@ function isReplaceable({ status, shifts = [] }: DayEntry): boolean {
   );
 }
 
+/** Lists the weekends and holidays inside an absence that was entered before its days were rostered. */
+function listDatesInsideAbsences(timesheet: Timesheet): Set<IsoDate> {
+  const { days } = timesheet.profile;
+  const absenceDates = Object.keys(days)
+    .filter((date) => !isRostered(days[date]) && days[date]?.status)
+    .sort();
+  const gaps = absenceDates.map((startDate, index) => {
+    const endDate = absenceDates[index + 1] ?? startDate;
+    return endDate <= addDays(startDate, WEEKDAYS.length)
+      ? listDates({ startDate, endDate }).slice(1, -1)
+      : [];
+  });
+  return new Set(
+    gaps.filter((gap) => !gap.some((date) => timesheet.getDayTime(date).isTargetDay)).flat(),
+  );
+}
+
 function writeRotationDays(
   timesheet: Timesheet,
   rotation: Rotation,
@@ -60,7 +84,9 @@ function writeRotationDays(
   const replacedDates = dates.filter(
     (date) => isEmployedOn(profile, date) && isReplaceable(profile.days[date] ?? {}),
   );
-  return updateDays(profile, replacedDates, ({ appointments, expenses }, date) => {
+  const datesInsideAbsences = listDatesInsideAbsences(timesheet);
+  return updateDays(profile, replacedDates, ({ status, appointments, expenses }, date) => {
+    if (!status && datesInsideAbsences.has(date)) return { appointments, expenses };
     const shiftType = findById(
       profile.shiftTypes,
       rotation.pattern[getPatternIndex(rotation, date)] ?? undefined,

@@ -9,15 +9,15 @@ import {
   listMonths,
 } from '../model/dates';
 import type { Profile } from '../model/profile';
-import { type Rule, ruleSchema } from '../model/rules/rule';
-import { hasRuleEnded } from '../model/rules/ruleBase';
+import type { Rule } from '../model/rules/rule';
+import { hasRuleEnded, isEverActive } from '../model/rules/ruleBase';
 import { createPayroll, type Payroll } from '../statement/payroll';
 
 /** Returns the part of `rule` before `startDate`, or nothing if it is never active until then. */
 function endRuleBefore(rule: Rule, startDate: IsoDate): Rule[] {
   if (hasRuleEnded(rule, startDate)) return [rule];
   const endedRule = { ...rule, validTo: addDays(startDate, -1) };
-  return ruleSchema.safeParse(endedRule).success ? [endedRule] : [];
+  return isEverActive(endedRule) ? [endedRule] : [];
 }
 
 export function startRuleFrom(rule: Rule, startDate: IsoDate | undefined): Rule {
@@ -36,10 +36,9 @@ export function saveRule(
   const previous = findById(profile.rules, rule.id);
   if (!previous || !startDate)
     return { ...profile, rules: upsertById(profile.rules, startRuleFrom(rule, startDate)) };
-  const versions = [
-    ...endRuleBefore(previous, startDate),
-    startRuleFrom({ ...rule, id: createId() }, startDate),
-  ];
+  const endedVersions = endRuleBefore(previous, startDate);
+  const id = endedVersions.length > 0 ? createId() : rule.id;
+  const versions = [...endedVersions, startRuleFrom({ ...rule, id }, startDate)];
   return {
     ...profile,
     rules: profile.rules.flatMap((other) => (other === previous ? versions : other)),

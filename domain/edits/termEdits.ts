@@ -1,5 +1,5 @@
 import { toHundredths } from '../model/arithmetic';
-import { FIRST_DATE, getFirstDate, getMonth, type IsoDate } from '../model/dates';
+import { addDays, FIRST_DATE, getFirstDate, getMonth, type IsoDate } from '../model/dates';
 import { changeHistoryFrom, findInForce, getInForce, saveHistoryEntry } from '../model/history';
 import { listDayEntries, type Profile } from '../model/profile';
 import type { ContractTerms, PayRate, TaxTerms } from '../model/terms';
@@ -30,14 +30,12 @@ export function changeTaxTerms(
   };
 }
 
-/** Scales a salary and explicit monthly hours with the weekly hours, which keeps the hourly rate. */
-export function scalePayRate(
-  payRate: PayRate,
-  previousWeeklyHours: number,
-  weeklyHours: number,
-): PayRate {
-  if (previousWeeklyHours === 0 || weeklyHours === 0) return payRate;
-  const ratio = weeklyHours / previousWeeklyHours;
+function dependsOnWeeklyHours({ type, monthlyHours }: PayRate): boolean {
+  return type === 'monthly' || monthlyHours !== undefined;
+}
+
+/** Scales a salary and explicit monthly hours by the same ratio, which keeps the hourly rate. */
+function scalePayRate(payRate: PayRate, ratio: number): PayRate {
   return {
     ...payRate,
     amountCents:
@@ -46,45 +44,78 @@ export function scalePayRate(
   };
 }
 
-/** Returns the pay rate that goes with `terms`, if their weekly hours call for a new one. */
-export function suggestPayRate(
-  profile: Profile,
-  terms: ContractTerms,
-  replacedIndex?: number,
+/** Returns the pay rate for `weeklyHours` on `date`, if they call for another than the stored one. */
+function findRescaledPayRate(
+  { contractTerms, payRates }: Profile,
+  date: IsoDate,
+  weeklyHours: number,
 ): PayRate | undefined {
-  const date = terms.validFrom ?? profile.payRates[0]?.validFrom ?? FIRST_DATE;
-  const replacedTerms =
-    replacedIndex === undefined ? undefined : profile.contractTerms[replacedIndex];
-  const previousHours = (replacedTerms ?? getInForce(profile.contractTerms, date))
-    .weeklyTargetHours;
-  const payRate = findInForce(profile.payRates, date);
-  const dependsOnHours = payRate?.type === 'monthly' || payRate?.monthlyHours !== undefined;
-  if (!payRate || !dependsOnHours || previousHours === terms.weeklyTargetHours) return undefined;
-  return {
-    ...scalePayRate(payRate, previousHours, terms.weeklyTargetHours),
-    validFrom: terms.validFrom ?? payRate.validFrom,
-  };
+  const getStoredHours = (day: IsoDate) => getInForce(contractTerms, day).weeklyTargetHours;
+  const stored = findInForce(payRates, date);
+  const storedHours = getStoredHours(date);
+  if (!stored || !dependsOnWeeklyHours(stored) || weeklyHours === storedHours) return undefined;
+  if (weeklyHours === 0 || storedHours === 0) return undefined;
+
+  // Taking back a change of the weekly hours also takes back the pay rate that began with it.
+  const { validFrom = FIRST_DATE } = stored;
+  const dayBefore = addDays(validFrom, -1);
+  const earlier = findInForce(payRates, dayBefore);
+  const isTakenBack =
+    getStoredHours(dayBefore) === weeklyHours && getStoredHours(validFrom) !== weeklyHours;
+  return isTakenBack && earlier?.type === stored.type
+    ? earlier
+    : scalePayRate(stored, weeklyHours / storedHours);
 }
 
-/** Adds terms, or corrects those at `replacedIndex`. New weekly hours also start a new pay rate. */
+function hasSameAmounts(left: PayRate, right: PayRate | undefined): boolean {
+  return (['type', 'amountCents', 'monthlyHours', 'allowanceBaseCents'] as const).every(
+    (field) => left[field] === right?.[field],
+  );
+}
+
+/** Wherever `contractTerms` has other weekly hours than the profile, the pay rate follows them. */
+export function replaceContractTerms(profile: Profile, contractTerms: ContractTerms[]): Profile {
+  const entries = [...profile.payRates, ...profile.contractTerms, ...contractTerms];
+  const startDates = new Set(entries.map(({ validFrom = FIRST_DATE }) => validFrom));
+  const payRates: PayRate[] = [];
+  for (const date of [...startDates].sort()) {
+    const { weeklyTargetHours } = getInForce(contractTerms, date);
+    const payRate =
+      findRescaledPayRate(profile, date, weeklyTargetHours) ?? findInForce(profile.payRates, date);
+    if (payRate && !hasSameAmounts(payRate, payRates.at(-1)))
+      payRates.push({ ...payRate, validFrom: date === FIRST_DATE ? undefined : date });
+  }
+  return { ...profile, contractTerms, payRates };
+}
+
+/** Returns the pay rate that starts with `terms`, if their weekly hours call for a new one. */
+export function suggestPayRate(profile: Profile, terms: ContractTerms): PayRate | undefined {
+  const validFrom = terms.validFrom ?? profile.payRates[0]?.validFrom;
+  const payRate = findRescaledPayRate(profile, validFrom ?? FIRST_DATE, terms.weeklyTargetHours);
+  return payRate && { ...payRate, validFrom };
+}
+
+/** Adds terms, or corrects those at `replacedIndex`. `salaryCents` replaces the suggested salary. */
 export function saveContractTerms(
   profile: Profile,
   terms: ContractTerms,
   replacedIndex?: number,
   salaryCents?: number,
 ): Profile {
-  const contractTerms = saveHistoryEntry(profile.contractTerms, terms, replacedIndex);
-  const suggested = suggestPayRate(profile, terms, replacedIndex);
-  if (!suggested) return { ...profile, contractTerms };
-  const otherRates = profile.payRates.filter(({ validFrom }) => validFrom !== suggested.validFrom);
-  const payRates = saveHistoryEntry(otherRates, {
-    ...suggested,
-    amountCents: salaryCents ?? suggested.amountCents,
-  });
-  return { ...profile, contractTerms, payRates };
+  const saved = replaceContractTerms(
+    profile,
+    saveHistoryEntry(profile.contractTerms, terms, replacedIndex),
+  );
+  const suggested = suggestPayRate(profile, terms);
+  if (!suggested || salaryCents === undefined) return saved;
+  const otherRates = saved.payRates.filter(({ validFrom }) => validFrom !== suggested.validFrom);
+  return {
+    ...saved,
+    payRates: saveHistoryEntry(otherRates, { ...suggested, amountCents: salaryCents }),
+  };
 }
 
-/** Stores the choice for all days, unless that would change a vacation in a month before `date`'s. */
+/** Stores the choice wherever none is made, unless that would change a vacation in a month before `date`'s. */
 export function decideVacationCredit(
   profile: Profile,
   date: IsoDate,
@@ -94,7 +125,10 @@ export function decideVacationCredit(
   const changesEarlierMonths =
     vacationCreditMethod === 'planned' &&
     listDayEntries(profile).some((day) => day.status === 'vacation' && day.date < monthStartDate);
-  return changeContractTerms(profile, changesEarlierMonths ? monthStartDate : undefined, {
-    vacationCreditMethod,
-  });
+  const contractTerms = changeHistoryFrom(
+    profile.contractTerms,
+    changesEarlierMonths ? monthStartDate : undefined,
+    (terms) => (terms.vacationCreditMethod ? terms : { ...terms, vacationCreditMethod }),
+  );
+  return { ...profile, contractTerms };
 }

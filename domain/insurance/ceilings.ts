@@ -11,7 +11,7 @@ export interface BranchAmounts {
   pensionCents: number;
 }
 
-/** Returns the employed days of a month that the employment does not cover in full. */
+/** Returns the employed days of a month that the employment does not cover in full, possibly 0. */
 export function findPartialDayCount({ days }: MonthTime): number | undefined {
   const employedDayCount = days.filter(({ isEmployed }) => isEmployed).length;
   return employedDayCount < days.length ? employedDayCount : undefined;

@@ -1,6 +1,6 @@
 import { parseProfile } from '@/domain/model/profileValidation';
 import { createPayroll } from '@/domain/statement/payroll';
-import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
+import { buildProfile, NIGHT_RULE, SALARY } from '@/test/buildProfile';
 import { createFakeServices } from '@/test/fakeServices';
 
 import { buildPreset } from './buildPreset';
@@ -27,7 +27,12 @@ const TVOED = {
 };
 
 function applyAnswers(answers, scenario = { days: DECEMBER_DAYS }, startDate = undefined) {
-  const options = { startDate, createId: createFakeServices().createId, getRuleName: String };
+  const options = {
+    startDate,
+    today: '2027-01-07',
+    createId: createFakeServices().createId,
+    getRuleName: String,
+  };
   return createPayroll(
     parseProfile(applyPreset(buildProfile(scenario), buildPreset(answers), options)),
   );
@@ -137,4 +142,25 @@ test('a preset from a date replaces the night rule from then on and keeps it bef
     { Night: 3750 },
     { night: 3250 },
   ]);
+});
+
+test('the entered salary replaces the one in force and keeps a later raise', () => {
+  const payRates = [SALARY, { ...SALARY, amountCents: 420000, validFrom: '2027-05-01' }];
+
+  const { profile } = applyAnswers(TVOED, { payRates }, '2027-01-01');
+
+  expect(profile.payRates.map(({ amountCents }) => amountCents)).toEqual([348000, 400000, 420000]);
+});
+
+test("a preset ends the earlier agreement's allowance base and delay", () => {
+  const scenario = {
+    profile: { allowanceDelayMonths: 2 },
+    payRates: [{ ...SALARY, allowanceBaseCents: 1000 }],
+    rules: [NIGHT_RULE],
+    days: DECEMBER_DAYS,
+  };
+
+  expect(getCentsByRule(applyAnswers({ presetId: 'noAgreement' }, scenario))).toEqual({
+    night: 6500,
+  });
 });

@@ -1,7 +1,7 @@
 import { deleteRule, startRuleFrom } from '../edits/ruleEdits';
 import { changeContractTerms } from '../edits/termEdits';
 import type { IsoDate } from '../model/dates';
-import { changeHistoryFrom } from '../model/history';
+import { changeHistoryFrom, findInForce } from '../model/history';
 import type { Profile } from '../model/profile';
 import type { Rule, RuleKind } from '../model/rules/rule';
 import type { TimeWindow } from '../model/rules/shiftRules';
@@ -44,6 +44,10 @@ interface PresetOptions {
   getRuleName: (nameKey: PresetRuleName) => string;
 }
 
+interface ApplyOptions extends PresetOptions {
+  today: IsoDate;
+}
+
 /** Every agreement decides these for itself, so a second set of them would pay twice. */
 const AGREEMENT_KINDS: RuleKind[] = ['night', 'sunday', 'holiday', 'overtime'];
 
@@ -71,36 +75,38 @@ export function createPresetRules(
   );
 }
 
+/** The entered wage replaces the one in force. The others take only the preset's way of calculating. */
 function applyPayRate(
-  profile: Profile,
-  payRate: PayRate,
-  startDate: IsoDate | undefined,
+  { payRates }: Profile,
+  { payRate }: Preset,
+  { startDate, today }: ApplyOptions,
 ): PayRate[] {
-  if (profile.payRates.length === 0) return [payRate];
-  const latestRate = profile.payRates.at(-1);
-  return changeHistoryFrom(profile.payRates, startDate, (existing) => {
-    // Earlier wages of the same type keep their amount and only take the preset's way of calculating.
-    const keepsAmount =
-      existing.type === payRate.type && existing.amountCents !== latestRate?.amountCents;
-    return {
-      ...payRate,
-      validFrom: existing.validFrom,
-      amountCents: keepsAmount ? existing.amountCents : payRate.amountCents,
-    };
+  if (payRates.length === 0) return payRate ? [payRate] : [];
+  const replacedRate = findInForce(payRates, startDate ?? today) ?? payRates[0];
+  return changeHistoryFrom(payRates, startDate, ({ validFrom, type, amountCents }) => {
+    if (!payRate) return { validFrom, type, amountCents };
+    const keepsAmount = type === payRate.type && amountCents !== replacedRate?.amountCents;
+    return { ...payRate, validFrom, ...(keepsAmount && { amountCents }) };
   });
 }
 
-export function applyPreset(profile: Profile, preset: Preset, options: PresetOptions): Profile {
+/** The settings of an earlier agreement end together with its rules. */
+export function applyPreset(profile: Profile, preset: Preset, options: ApplyOptions): Profile {
   const { startDate } = options;
-  const { rules } = listReplacedRules(profile, options.getRuleName).reduce(
+  const replacedRules = listReplacedRules(profile, options.getRuleName);
+  const replacesAgreement = replacedRules.length > 0;
+  const { rules } = replacedRules.reduce(
     (current, { id }) => deleteRule(current, id, startDate),
     profile,
   );
   return {
-    ...(preset.terms
+    ...(preset.terms || replacesAgreement
       ? changeContractTerms(profile, startDate, { ...DEFAULT_PAY_METHODS, ...preset.terms })
       : profile),
-    payRates: preset.payRate ? applyPayRate(profile, preset.payRate, startDate) : profile.payRates,
+    payRates:
+      preset.payRate || replacesAgreement
+        ? applyPayRate(profile, preset, options)
+        : profile.payRates,
     rules: [...rules, ...createPresetRules(preset, options)],
   };
 }

@@ -85,6 +85,7 @@ function listTvoedMonthlyRules(
     nameKey,
     kind: 'monthlyAllowance',
     amountCents: Math.round(fullTimeCents * hoursRatio),
+    isProrated: true,
     validFrom: '2025-07-01',
   });
   const rules: PresetRule[] = [];
@@ -97,6 +98,7 @@ function listTvoedMonthlyRules(
     percent: isCare && payGroup === 'upTo8' ? 90 : 85,
     months: [11],
     referenceMonths: [7, 8, 9],
+    isProrated: true,
     validFrom: '2026-01-01',
   });
   return rules;

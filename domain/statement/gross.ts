@@ -2,7 +2,7 @@ import { calculateBonuses } from '../earnings/bonuses';
 import { type EarningsSource, listDueLines } from '../earnings/earnings';
 import { hasAmount, type Line, type LineGroups, sumAmounts } from '../earnings/line';
 import { listActiveMonthlyRules } from '../earnings/monthlyPay';
-import { sumBy } from '../model/arithmetic';
+import { clamp, sumBy } from '../model/arithmetic';
 import { type IsoMonth, listEarlierMonthsInYear } from '../model/dates';
 import { memoize } from '../model/memoize';
 import { selectTaxTable } from '../tax/taxTables';
@@ -64,9 +64,14 @@ export function createGrossSource(source: EarningsSource): GrossSource {
     );
 
     const totalGrossCents = sumAmounts(payLines);
-    const oneTimeCents = sumAmounts(payLines.filter(({ isOneTime }) => isOneTime));
-    const regularCents = totalGrossCents - oneTimeCents;
     const taxFreeCents = sumBy(payLines, (line) => line.taxFreeCents);
+    // A negative adjustment that exceeds the regular pay reduces the one-time pay.
+    const oneTimeCents = clamp(
+      totalGrossCents - taxFreeCents,
+      0,
+      sumAmounts(payLines.filter(({ isOneTime }) => isOneTime)),
+    );
+    const regularCents = totalGrossCents - oneTimeCents;
     const contributionFreeCents = sumBy(payLines, (line) => line.contributionFreeCents);
     return {
       payLines,

@@ -7,6 +7,7 @@ import {
   type IsoDate,
   type IsoMonth,
   listEarlierMonthsInYear,
+  listMonthsInYear,
 } from '../model/dates';
 import { findEmployedRange } from '../model/profile';
 import { selectTaxTable } from '../tax/taxTables';
@@ -51,7 +52,9 @@ export function listStatementNotices(payroll: Payroll, month: IsoMonth): Stateme
       remainingCents: limitCents - statement.contributoryGrossCents,
     });
   } else if (statement.oneTimeCents > 0) {
-    const months = listEarlierMonthsInYear(month).filter(
+    const usesMarchClause = statement.contributionLines.some(({ earnedMonth }) => earnedMonth);
+    const previousYearMonths = usesMarchClause ? listMonthsInYear(getYear(month) - 1) : [];
+    const months = [...previousYearMonths, ...listEarlierMonthsInYear(month)].filter(
       (earlierMonth) => !payroll.getMonthTime(earlierMonth).isComplete,
     );
     if (months.length > 0) notices.push({ type: 'estimatedMonths', months });

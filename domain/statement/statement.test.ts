@@ -105,3 +105,35 @@ test('a Minijob above its limit says by how much', () => {
     { type: 'minijobLimit', limitCents: 60300, remainingCents: -3700 },
   ]);
 });
+
+test("a bonus in the employment's short last month is taxed against a whole year's pay", () => {
+  const scenario = {
+    profile: { employmentEndDate: '2027-11-05' },
+    payRates: [SALARY],
+    rules: [BONUS],
+  };
+
+  const { taxLines } = buildPayroll(scenario).getStatement('2027-11');
+
+  expect(taxLines.find(({ isOneTime }) => isOneTime).formula.expectedAnnualPayCents).toBe(4176000);
+});
+
+test('a negative adjustment above the regular pay reduces the taxable bonus', () => {
+  const adjustments = [
+    { month: '2027-11', name: 'Refund', amountCents: -400000, treatment: 'taxable' },
+  ];
+
+  const payroll = buildPayroll({ payRates: [SALARY], rules: [BONUS], adjustments });
+
+  expect(payroll.getStatement('2027-11').taxableGrossCents).toBe(248000);
+});
+
+test("the March clause names the previous year's estimated months", () => {
+  const payroll = buildPayroll({
+    profile: { employmentStartDate: '2026-12-01' },
+    payRates: [SALARY],
+    rules: [{ ...BONUS, amountCents: 900000, months: [1] }],
+  });
+
+  expect(listStatementNotices(payroll, '2027-01')[0].months).toContain('2026-12');
+});

@@ -41,8 +41,7 @@ export function calculateStatement(source: GrossSource, month: IsoMonth): Statem
     afterNetLines,
     taxableGrossCents,
     contributoryGrossCents: gross.contributoryRegularCents + gross.oneTimeCents,
-    pensionEffectCents:
-      taxableGrossCents - Math.max(gross.totalGrossCents - gross.taxFreeCents, gross.oneTimeCents),
+    pensionEffectCents: taxableGrossCents - Math.max(gross.totalGrossCents - gross.taxFreeCents, 0),
     taxCents,
     contributionCents,
     netCents,

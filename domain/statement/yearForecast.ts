@@ -35,12 +35,14 @@ interface OneTimeBases {
   rateMonth: IsoMonth;
 }
 
-/** The payment month's regular pay, raised to the contractual pay if its own hours are not all planned. */
+/** The payment month's regular pay, raised to the contractual pay if it is not a whole month's. */
 function estimateRegularPay(source: GrossSource, month: IsoMonth): RegularPay {
   const gross = source.getGross(month);
   const payTerms = findMonthEndPayTerms(source.profile, month);
-  if (!payTerms || !isPaidByWorkedHours(payTerms) || source.getMonthTime(month).isComplete)
-    return gross;
+  if (!payTerms) return gross;
+  const monthTime = source.getMonthTime(month);
+  const lacksHours = isPaidByWorkedHours(payTerms) && !monthTime.isComplete;
+  if (!lacksHours && findPartialDayCount(monthTime) === undefined) return gross;
   const contractualCents = getContractualPayCents(payTerms);
   return {
     taxableRegularCents: Math.max(gross.taxableRegularCents, contractualCents),

@@ -25,6 +25,7 @@ export const payTexts = {
     inThisMonth: 'davon {{duration}} in diesem Monat',
     taxFree: 'steuerfrei',
     partlyTaxFree: '{{amount}} steuerfrei',
+    twelfths: 'anteilig {{monthCount}}/12',
     fromMonth: 'aus {{month}}',
     taxClass: 'Steuerklasse {{taxClass}}',
     onOneTimePay: 'Auf Einmalzahlung',

@@ -124,6 +124,7 @@ export const planningTexts = {
     reassignHint: 'Ersetze sie dort, um sie zu löschen. Die Zeiten der Tage bleiben.',
     noReplacement: 'Leg zuerst eine andere Schicht an, die sie ersetzt.',
     reassignTo: 'Durch {{name}} ersetzen',
+    replacementRules: 'Es gelten dann die Regeln der neuen Schicht, auch in früheren Monaten.',
     deletesRules: 'Diese Regeln gelten nur für sie und entfallen, auch rückwirkend: {{names}}.',
     starters: {
       early: 'Früh',

@@ -72,6 +72,10 @@ export const rulesTexts = {
       unit: 'Gezahlt wird',
       refund: 'Ohne Abzüge',
       refundHint: 'Wird nach dem Netto erstattet.',
+      isProratedByDay: 'Anteilig wie das Gehalt',
+      isProratedByDayHint: 'Unbezahlte Tage, Eintritt und Austritt kürzen den Betrag.',
+      isProratedByMonth: 'Anteilig bei Eintritt und Austritt',
+      isProratedByMonthHint: 'Ein Zwölftel für jeden Monat, in dem du beschäftigt bist.',
       bonusBasis: 'Berechnung',
       referenceMonths: 'Durchschnitt dieser Monate',
       paymentMonths: 'Ausgezahlt im',
@@ -126,6 +130,7 @@ export const rulesTexts = {
     applied: 'Regeln angelegt',
     creates: 'Das wird angelegt',
     replaces: 'Diese Regeln werden ersetzt: {{names}}.',
+    resetsSettings: 'Bisherige Einstellungen zur Berechnung, etwa späte Zuschläge, werden ersetzt.',
     contractDecides:
       'Maßgeblich ist dein Vertrag. Vergleiche die Werte damit; du kannst jede Regel ändern.',
     startDateHint: 'Frühere Monate bleiben, wie sie sind. Leer gilt der Tarif von Anfang an.',

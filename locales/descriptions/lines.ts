@@ -80,6 +80,8 @@ export function describeLine(locale: Locale, line: Line): string {
     formula.type === 'time' && formula.share && locale.formatPercent(formula.share.percent),
     describeFormula(locale, formula),
     formula.type === 'fixed' && line.days.map(({ date }) => locale.formatShortDay(date)).join(', '),
+    line.employedMonthCount &&
+      locale.t('statement.twelfths', { monthCount: line.employedMonthCount }),
     describeExemption(locale, line),
     earnedMonth &&
       locale.t('statement.fromMonth', {

@@ -26,6 +26,7 @@ export const payTexts: typeof germanTexts = {
     inThisMonth: '{{duration}} of it in this month',
     taxFree: 'tax-free',
     partlyTaxFree: '{{amount}} tax-free',
+    twelfths: 'pro rata {{monthCount}}/12',
     fromMonth: 'from {{month}}',
     taxClass: 'Tax class {{taxClass}}',
     onOneTimePay: 'On one-time pay',

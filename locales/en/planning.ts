@@ -125,6 +125,7 @@ export const planningTexts: typeof germanTexts = {
     reassignHint: 'Replace it there to delete it. The days keep their times.',
     noReplacement: 'First create another shift to replace it.',
     reassignTo: 'Replace with {{name}}',
+    replacementRules: 'The rules of the new shift then apply, in earlier months too.',
     deletesRules: 'These rules apply to it alone and go with it, for past months too: {{names}}.',
     starters: {
       early: 'Early',

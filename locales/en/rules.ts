@@ -74,6 +74,10 @@ export const rulesTexts: typeof germanTexts = {
       unit: 'Paid for',
       refund: 'Without deductions',
       refundHint: 'Refunded after net.',
+      isProratedByDay: 'Pro rata like the salary',
+      isProratedByDayHint: 'Unpaid days, joining and leaving reduce the amount.',
+      isProratedByMonth: 'Pro rata on joining and leaving',
+      isProratedByMonthHint: 'One twelfth for each month in which you are employed.',
       bonusBasis: 'Calculation',
       referenceMonths: 'Average of these months',
       paymentMonths: 'Paid in',
@@ -128,6 +132,7 @@ export const rulesTexts: typeof germanTexts = {
     applied: 'Rules created',
     creates: 'What will be created',
     replaces: 'These rules will be replaced: {{names}}.',
+    resetsSettings: 'Earlier calculation settings, such as delayed allowances, are replaced.',
     contractDecides:
       'Your contract decides. Compare the values with it; you can change every rule.',
     startDateHint: 'Earlier months stay as they are. Left empty, it applies from the beginning.',

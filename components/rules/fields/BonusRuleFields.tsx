@@ -6,7 +6,7 @@ import type { RuleKind } from '@/domain/model/rules/rule';
 import { useLocale } from '@/locales/LocaleContext';
 import { FieldFrame } from '@/ui/FieldFrame';
 
-import { ChoiceChips } from '../../form/choiceFields';
+import { ChoiceChips, SwitchField } from '../../form/choiceFields';
 import { AmountField, PercentField } from '../../form/typedFields';
 import { useSetFieldValues } from '../../form/useField';
 import { MonthsField } from './sharedFields';
@@ -38,7 +38,7 @@ export function BonusRuleFields({ kind }: { kind: RuleKind }) {
       [isPercentBasis(selected) ? 'amountCents' : 'percent']: undefined,
       referenceMonths: selected === 'percentOfAverage' ? [7, 8, 9] : undefined,
       unit: selected === 'perVacationDay' ? 'perDay' : undefined,
-      ...(selected === 'perVacationDay' && { months: undefined }),
+      ...(selected === 'perVacationDay' && { months: undefined, isProrated: undefined }),
     });
   }
 
@@ -67,6 +67,13 @@ export function BonusRuleFields({ kind }: { kind: RuleKind }) {
         name="months"
         label={t(isPerDay ? 'rules.fields.months' : 'rules.fields.paymentMonths')}
       />
+      {!isPerDay && (
+        <SwitchField
+          name="isProrated"
+          label={t('rules.fields.isProratedByMonth')}
+          hint={t('rules.fields.isProratedByMonthHint')}
+        />
+      )}
     </>
   );
 }

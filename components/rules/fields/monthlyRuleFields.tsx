@@ -21,9 +21,15 @@ export function MonthlyAmountField() {
 }
 
 export function MonthlyAllowanceFields() {
+  const { t } = useLocale();
   return (
     <>
       <MonthlyAmountField />
+      <SwitchField
+        name="isProrated"
+        label={t('rules.fields.isProratedByDay')}
+        hint={t('rules.fields.isProratedByDayHint')}
+      />
       <RefundField />
     </>
   );

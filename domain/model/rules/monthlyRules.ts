@@ -23,6 +23,8 @@ const monthlyAllowanceRuleSchema = ruleBaseSchema.safeExtend({
   kind: z.literal('monthlyAllowance'),
   amountCents: centsSchema,
   taxExempt: z.boolean().optional(),
+  /** Reduces the amount by calendar day, as a salary is. */
+  isProrated: z.boolean().optional(),
 });
 
 const commissionRuleSchema = ruleBaseSchema.safeExtend({
@@ -39,6 +41,8 @@ const bonusRuleSchema = ruleBaseSchema
     /** `perDay` pays `amountCents` for each vacation day. */
     unit: z.literal('perDay').optional(),
     referenceMonths: monthNumbersSchema.optional(),
+    /** Pays a twelfth for each month of the year in which the employment exists. */
+    isProrated: z.boolean().optional(),
   })
   .superRefine(checkPercentOrAmount)
   .superRefine((rule, context) => {

@@ -4,6 +4,22 @@ import { getMonth, getMonthNumber, type IsoDate, listMonths } from '../dates';
 import { dateSchema, idSchema, monthNumbersSchema, nameSchema } from '../fields';
 import { addIssue } from '../validation';
 
+interface Validity {
+  validFrom?: IsoDate;
+  validTo?: IsoDate;
+  months?: number[];
+}
+
+export function isEverActive({ validFrom, validTo, months }: Validity): boolean {
+  if (!validFrom || !validTo) return true;
+  return (
+    validFrom <= validTo &&
+    listMonths(getMonth(validFrom), getMonth(validTo)).some(
+      (month) => !months || months.includes(getMonthNumber(month)),
+    )
+  );
+}
+
 export const ruleBaseSchema = z
   .strictObject({
     id: idSchema,
@@ -13,14 +29,10 @@ export const ruleBaseSchema = z
     /** Undefined means all months. */
     months: monthNumbersSchema.optional(),
   })
-  .superRefine(({ validFrom, validTo, months }, context) => {
-    if (context.issues.length > 0 || !validFrom || !validTo) return;
-    const validMonths = listMonths(getMonth(validFrom), getMonth(validTo));
-    if (validTo < validFrom) {
-      addIssue(context, 'endBeforeStart', ['validTo']);
-    } else if (months && !validMonths.some((month) => months.includes(getMonthNumber(month)))) {
-      addIssue(context, 'monthsOutsideValidity', ['months']);
-    }
+  .superRefine((rule, context) => {
+    if (context.issues.length > 0 || !rule.validFrom || !rule.validTo) return;
+    if (rule.validTo < rule.validFrom) addIssue(context, 'endBeforeStart', ['validTo']);
+    else if (!isEverActive(rule)) addIssue(context, 'monthsOutsideValidity', ['months']);
   });
 
 /** Undefined means all shift types. */
@@ -36,7 +48,7 @@ export function checkPercentOrAmount(
   }
 }
 
-export function isRuleActive(rule: z.infer<typeof ruleBaseSchema>, date: IsoDate): boolean {
+export function isRuleActive(rule: Validity, date: IsoDate): boolean {
   return (
     (rule.validFrom === undefined || rule.validFrom <= date) &&
     (rule.validTo === undefined || date <= rule.validTo) &&
@@ -51,6 +63,6 @@ export function appliesToShiftType(
   return rule.shiftTypeIds === undefined || rule.shiftTypeIds.includes(shiftTypeId);
 }
 
-export function hasRuleEnded({ validTo }: { validTo?: IsoDate }, date: IsoDate): boolean {
+export function hasRuleEnded({ validTo }: Validity, date: IsoDate): boolean {
   return validTo !== undefined && validTo < date;
 }
