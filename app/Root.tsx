@@ -23,11 +23,9 @@ function LoadedApp() {
         <Recovery message={t('storage.renderFailed')} onRetry={resetErrorBoundary} />
       )}
     >
-      <DialogProvider>
-        <SheetProvider>
-          <Navigator />
-        </SheetProvider>
-      </DialogProvider>
+      <SheetProvider>
+        <Navigator />
+      </SheetProvider>
     </ErrorBoundary>
   );
 }
@@ -40,11 +38,13 @@ function ThemedApp() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {hasLoadFailed ? (
-        <Recovery message={t('storage.loadFailed')} onRetry={loadData} />
-      ) : (
-        <LoadedApp />
-      )}
+      <DialogProvider>
+        {hasLoadFailed ? (
+          <Recovery message={t('storage.loadFailed')} onRetry={loadData} />
+        ) : (
+          <LoadedApp />
+        )}
+      </DialogProvider>
       <ToastHost />
     </>
   );

@@ -1,3 +1,5 @@
+import './cryptoGlobal';
+
 import { randomUUID } from 'expo-crypto';
 import { getNetworkStateAsync } from 'expo-network';
 

@@ -55,9 +55,18 @@ function drawNode(node: WidgetNode, key: number, isInRow: boolean): JSX.Element 
   );
 }
 
+function listTexts(node: WidgetNode): string[] {
+  return 'text' in node ? [node.text] : node.children.flatMap(listTexts);
+}
+
+/** Android shows a widget as a bitmap, so a screen reader needs its texts as a label. */
 function drawRoot(tree: WidgetNode): JSX.Element {
   return (
-    <FlexWidget clickAction="OPEN_APP" style={{ width: 'match_parent', height: 'match_parent' }}>
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={listTexts(tree).join(', ')}
+      style={{ width: 'match_parent', height: 'match_parent' }}
+    >
       {drawNode(tree, 0, false)}
     </FlexWidget>
   );

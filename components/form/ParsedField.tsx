@@ -51,7 +51,9 @@ export function ParsedField<Value extends string | number>({
       {...frameProps}
       {...{ placeholder, unit, keyboardType, trailing }}
       ref={setInput}
-      selectTextOnFocus
+      autoCorrect={false}
+      // Android selects the text again at the next layout, where the next key would replace it.
+      selectTextOnFocus={typedText === undefined}
       value={getText()}
       onChangeText={(text) => {
         setTypedText(text);

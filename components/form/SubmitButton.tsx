@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { ValidationError } from '@/domain/model/validation';
 import { describeValidationError } from '@/locales/descriptions/errors';
@@ -45,10 +46,14 @@ export function SubmitButton<Values extends FieldValues>({
   const message = formError
     ? describeValidationError(locale, formError)
     : hasFieldErrors && locale.t('common.checkFields');
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <>
       {!!message && (
-        <Caption role="alert" aria-live="polite" tone="negative" align="center">
+        <Caption role="alert" tone="negative" align="center">
           {message}
         </Caption>
       )}

@@ -1,4 +1,6 @@
 /** The fields whose value is typed. */
+import { Platform } from 'react-native';
+
 import { formatMinutes, formatMonthDay, formatTime } from '@/locales/formatting';
 import { useLocale } from '@/locales/LocaleContext';
 import {
@@ -14,8 +16,9 @@ import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { ParsedField, type TypedFieldProps } from './ParsedField';
 import { type FieldProps, useField } from './useField';
 
-/** The decimal pad has neither a minus sign nor a colon. */
-const SIGNED_KEYBOARD = 'numbers-and-punctuation';
+/** The decimal pad has neither a minus sign nor a colon. On Android only the full keyboard has a colon. */
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const DURATION_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 export function NameField({
   placeholder,
@@ -87,7 +90,7 @@ export function DurationField(props: TypedFieldProps) {
   return (
     <ParsedField
       unit="h"
-      keyboardType={SIGNED_KEYBOARD}
+      keyboardType={DURATION_KEYBOARD}
       parse={(text) => parseDurationMinutes(text, language)}
       format={formatMinutes}
       {...props}

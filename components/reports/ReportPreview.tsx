@@ -45,7 +45,7 @@ export function ReportPreview({ type }: { type: ReportType }) {
           renderDocument={() => renderReportPage(locale, report)}
           otherFormat={{
             label: 'CSV',
-            onPress: () => shareText(report.fileName, 'csv', serializeCsv(locale, report)),
+            onPress: () => shareText(report.fileName, 'csv', () => serializeCsv(locale, report)),
           }}
         />
       </ScreenFooter>

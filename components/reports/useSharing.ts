@@ -23,8 +23,11 @@ export function useSharing() {
   }
 
   return {
-    shareText: (fileName: string, extension: FileExtension, text: string | Promise<string>) =>
-      reportFailure(async () => files.shareText(fileName, extension, await text)),
+    shareText: (
+      fileName: string,
+      extension: FileExtension,
+      createText: () => string | Promise<string>,
+    ) => reportFailure(async () => files.shareText(fileName, extension, await createText())),
     shareViewImage: (fileName: string, view: RefObject<View | null>) =>
       reportFailure(() => files.shareViewImage(fileName, view)),
     sharePdf: (document: PrintDocument) => reportFailure(() => printer.sharePdf(document)),

@@ -55,6 +55,7 @@ export function SlipForm({ month }: { month: IsoMonth }) {
         {OPTIONAL_AMOUNTS.map((figure) => (
           <AmountField
             key={figure}
+            isSigned={figure === 'payout'}
             name={`${figure}Cents`}
             label={t(`slip.fields.${figure}Cents`)}
           />

@@ -1,5 +1,5 @@
 import { createLocale } from '@/locales/locale';
-import { buildPayroll,FEBRUARY, SALARY } from '@/test/buildProfile';
+import { buildPayroll, FEBRUARY, SALARY } from '@/test/buildProfile';
 
 import { buildDaysExport, buildReport } from './buildReport';
 import { serializeCsv } from './csv';

@@ -24,6 +24,7 @@ test('acceptance 12: after export, deletion and restore, all days and rules are 
   const services = await launchWithProfile(scenario);
   await openMenuEntry('Import und Export');
   await press('Sicherung erstellen');
+  await press('Ja, abgelegt');
   await press('Zurück');
   await openMenuEntry(/Profil wechseln/);
   await press('Test bearbeiten');

@@ -1,5 +1,6 @@
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 
 async function openSharingScreen(name) {
   const services = await launchWithProfile({ days: { '2027-02-02': { shifts: ['F'] } } });
@@ -55,12 +56,16 @@ test('a report range that ends before it starts is refused', async () => {
   expect(screen.getByText('Das Ende liegt vor dem Beginn.')).toBeOnTheScreen();
 });
 
-test('a backup records its date', async () => {
+test.each([
+  ['Ja, abgelegt', 'Letzte Sicherung: 10.02.2027'],
+  ['Noch nicht', 'Noch keine Sicherung'],
+])('after a backup, the answer "%s" shows "%s"', async (answer, expectedText) => {
   await openSharingScreen('Import und Export');
-
   await press('Sicherung erstellen');
 
-  expect(screen.getByText('Letzte Sicherung: 10.02.2027')).toBeOnTheScreen();
+  await press(answer);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a backup that could not be shared is not recorded', async () => {

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useLocale } from '@/locales/LocaleContext';
@@ -10,6 +10,7 @@ import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { RADIUS, SPACE } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
+import { Underlay } from '../Underlay';
 
 interface Question<Value> {
   title: string;
@@ -103,9 +104,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   );
   return (
     <DialogContext value={askQuestion}>
-      <View aria-hidden={!!dialog} style={{ flex: 1 }}>
-        {children}
-      </View>
+      <Underlay isCovered={!!dialog}>{children}</Underlay>
       {dialog && <Dialog {...dialog} />}
     </DialogContext>
   );

@@ -39,7 +39,7 @@ export function FieldFrame({
         renderBesideAccessory(children, 0)
       )}
       {error ? (
-        <Caption role="alert" aria-live="polite" tone="negative">
+        <Caption role="alert" tone="negative">
           {error}
         </Caption>
       ) : (

@@ -19,7 +19,9 @@ export function Icon({ name, size = 24, tone = 'accent' }: Props) {
       style={{
         fontFamily: 'MaterialSymbolsRounded_400Regular',
         fontSize: size,
-        lineHeight: size,
+        // The font's own line is 1.2 times its size. iOS does not center the glyph in a smaller one.
+        lineHeight: size * 1.2,
+        marginVertical: -size * 0.1,
         includeFontPadding: false,
         color: colors[tone],
         flexShrink: 0,

@@ -17,6 +17,7 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 import { RADIUS, SPACE } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
+import { Underlay } from '../Underlay';
 import { useBackButton } from './useBackButton';
 
 const MAX_HEIGHT_SHARE = 0.85;
@@ -35,9 +36,7 @@ export function SheetProvider({ children }: { children: ReactNode }) {
   return (
     <SetIsSheetOpenContext value={setIsSheetOpen}>
       <BottomSheetModalProvider>
-        <View aria-hidden={isSheetOpen} style={{ flex: 1 }}>
-          {children}
-        </View>
+        <Underlay isCovered={isSheetOpen}>{children}</Underlay>
       </BottomSheetModalProvider>
     </SetIsSheetOpenContext>
   );

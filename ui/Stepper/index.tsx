@@ -1,5 +1,5 @@
 import { IconButton } from '../IconButton';
-import { Row } from '../Stack';
+import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { RADIUS } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
@@ -22,9 +22,11 @@ export function Stepper({ title, previousLabel, nextLabel, canStep, onStep }: Pr
         disabled={!canStep(-1)}
         onPress={() => onStep(-1)}
       />
-      <Text grows aria-live="polite" variant="strong" align="center">
-        {title}
-      </Text>
+      <Stack grows aria-live="polite">
+        <Text variant="strong" align="center">
+          {title}
+        </Text>
+      </Stack>
       <IconButton
         icon="chevron_right"
         label={nextLabel}

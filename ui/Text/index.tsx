@@ -38,6 +38,8 @@ export function Text({
         typography[variant],
         { color: colors[tone], textAlign: align },
         grows && { flex: 1 },
+        // iOS shrinks the font to its minimum when rounding leaves the box below a fixed line height.
+        fitsLine && { lineHeight: undefined },
         style,
       ]}
     />

@@ -1,6 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useLocale } from '@/locales/LocaleContext';
+
 import { FieldFrame, type FieldFrameProps } from '../FieldFrame';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -17,6 +19,7 @@ export interface TextFieldProps
       | 'placeholder'
       | 'keyboardType'
       | 'autoCapitalize'
+      | 'autoCorrect'
       | 'selectTextOnFocus'
     > {
   label: string;
@@ -38,6 +41,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useLocale();
   const { colors, typography, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.accent : colors.outline;
@@ -56,6 +60,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.accent}
           cursorColor={colors.accent}

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -42,7 +43,7 @@ function Toast({ message, isError, action }: ToastContent) {
         size={20}
         tone={isError ? 'negative' : 'accent'}
       />
-      <Text grows role="alert" aria-live="polite" variant="label">
+      <Text grows role="alert" variant="label">
         {message}
       </Text>
       {action && <Button variant="text" {...action} />}
@@ -54,6 +55,7 @@ function Toast({ message, isError, action }: ToastContent) {
 export function showToast(content: ToastContent): void {
   dismissToast();
   toast.custom(<Toast {...content} />);
+  AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export function showErrorToast(message: string): void {
@@ -68,6 +70,8 @@ export function ToastHost() {
       offset={insets.bottom + BOTTOM_OFFSET}
       duration={DURATION_MILLISECONDS}
       visibleToasts={1}
+      // The iOS overlay is modal and would confine VoiceOver to the toast.
+      fullWindowOverlay={false}
     />
   );
 }
