@@ -119,10 +119,21 @@ function switchDataSet(
   };
 }
 
-/** The restored profiles get new rows, so one write of the app state switches to all of them. */
+/**
+ * The restored profiles get new rows, so one write of the app state switches to all of them.
+ * A profile that the backup does not hold stays.
+ */
 export function restoreBackup(data: Data, backup: Backup, createId: () => string): Data {
-  const references = backup.profiles.map((profile) => createReference(profile, createId));
-  const profiles = Object.fromEntries(backup.profiles.map((profile) => [profile.id, profile]));
+  const references = [
+    ...data.appState.profiles.filter(
+      ({ id }) => data.profiles[id] && !findById(backup.profiles, id),
+    ),
+    ...backup.profiles.map((profile) => createReference(profile, createId)),
+  ];
+  const profiles = {
+    ...data.profiles,
+    ...Object.fromEntries(backup.profiles.map((profile) => [profile.id, profile])),
+  };
   const restored = switchDataSet(
     data,
     references,

@@ -148,5 +148,13 @@ test('restored data that was edited is what the next restore keeps for its rever
 
   await runAndFlush(store, (state) => state.revertRestore());
 
-  expect((await readState()).profiles).toEqual({ bert: editedBert });
+  expect((await readState()).profiles).toEqual({ anna: ANNA, bert: editedBert });
+});
+
+test('a restore keeps a profile that the backup does not hold', async () => {
+  const store = await storeProfiles(services, ANNA);
+
+  await runAndFlush(store, (state) => state.restoreBackup({ ...BACKUP, profiles: [BERT] }));
+
+  expect((await readState()).profiles).toEqual({ anna: ANNA, bert: BERT });
 });

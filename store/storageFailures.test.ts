@@ -19,7 +19,7 @@ const BACKUP = {
 
 /** Each action with its number of writes, the index of the write that commits it, and its result. */
 const ACTIONS = [
-  ['a restore', (state) => state.restoreBackup(BACKUP), 3, 2, [EDITED_ANNA, CARL]],
+  ['a restore', (state) => state.restoreBackup(BACKUP), 3, 2, [BERT, EDITED_ANNA, CARL]],
   ['a deletion', (state) => state.deleteProfile('anna'), 2, 0, [BERT]],
   ['a new profile', (state) => state.addProfile(CARL), 2, 1, [ANNA, BERT, CARL]],
   ['an edit with a new name', (state) => state.saveProfile(EDITED_ANNA), 2, 0, [EDITED_ANNA, BERT]],

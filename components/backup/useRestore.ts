@@ -1,4 +1,5 @@
 import { useAppEnvironment } from '@/context/AppContext';
+import { findById } from '@/domain/model/collections';
 import { DocumentError } from '@/domain/model/document';
 import type { Profile } from '@/domain/model/profile';
 import { type Backup, MAX_BACKUP_BYTES, parseBackup } from '@/formats/backup';
@@ -24,10 +25,17 @@ export function useRestore() {
   }
 
   function confirmRestore(backup: Backup) {
-    const replaced = describeProfiles(Object.values(dataStore.getState().profiles));
+    const storedProfiles = Object.values(dataStore.getState().profiles);
+    const replaced = describeProfiles(
+      storedProfiles.filter(({ id }) => findById(backup.profiles, id)),
+    );
+    const kept = describeProfiles(
+      storedProfiles.filter(({ id }) => !findById(backup.profiles, id)),
+    );
     const paragraphs = [
       `${t('backup.holds', { date: formatDate(backup.exportDate) })}\n${describeProfiles(backup.profiles)}`,
       replaced && `${t('backup.replaces')}\n${replaced}`,
+      kept && `${t('backup.keeps')}\n${kept}`,
     ];
     return askQuestion({
       title: t('backup.confirmTitle'),

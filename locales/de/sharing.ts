@@ -62,6 +62,7 @@ export const sharingTexts = {
     confirmTitle: 'Sicherung einspielen?',
     holds: 'Die Sicherung vom {{date}} enthält:',
     replaces: 'Sie ersetzt auf diesem Gerät:',
+    keeps: 'Unverändert bleibt:',
     ruleCount_one: '{{count}} Regel',
     ruleCount_other: '{{count}} Regeln',
     confirm: 'Wiederherstellen',

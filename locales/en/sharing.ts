@@ -64,6 +64,7 @@ export const sharingTexts: typeof germanTexts = {
     confirmTitle: 'Restore this backup?',
     holds: 'The backup of {{date}} holds:',
     replaces: 'On this device it replaces:',
+    keeps: 'This stays unchanged:',
     ruleCount_one: '{{count}} rule',
     ruleCount_other: '{{count}} rules',
     confirm: 'Restore',
