@@ -76,7 +76,7 @@ function buildDayCard(
   const times = isCompact ? [] : shifts.map((shift) => createText(shift.times, textColor, 13));
   return createBox(
     { flex: 1, justifyContent: 'center', margin: 2, padding: 8, borderRadius: 14, backgroundColor },
-    [createText(heading, textColor, 12), createText(title, textColor, 17, 'bold'), ...times],
+    [createText(heading, textColor, 11), createText(title, textColor, 17, 'bold'), ...times],
   );
 }
 

@@ -1,7 +1,8 @@
 import { useAppNavigation } from '@/context/navigation';
 import { useIsLocked, usePayroll } from '@/context/selectors';
-import type { IsoMonth } from '@/domain/model/dates';
-import { formatDuration, formatSignedDuration } from '@/locales/formatting';
+import { getLastDate, type IsoMonth } from '@/domain/model/dates';
+import { findMinijobNotice } from '@/domain/statement/notices';
+import { formatDuration, formatMonthDay, formatSignedDuration } from '@/locales/formatting';
 import { useLocale } from '@/locales/LocaleContext';
 import { Row } from '@/ui/Stack';
 import { Caption, getSignTone, Text, type Tone } from '@/ui/Text';
@@ -46,6 +47,9 @@ export function CalendarFigures({ month }: { month: IsoMonth }) {
   const isLocked = useIsLocked();
   const { totals, closingMinutes } = payroll.getLedgerMonth(month);
 
+  const exceedsMinijobLimit =
+    !isLocked && (findMinijobNotice(payroll, month)?.remainingCents ?? 0) < 0;
+
   function getPayoutText(): string {
     if (isLocked) return t('trial.locked');
     return payroll.profile.payRates.length > 0
@@ -66,13 +70,14 @@ export function CalendarFigures({ month }: { month: IsoMonth }) {
       />
       <Figure
         value={formatSignedDuration(closingMinutes)}
-        label={t('accounts.timeAccount')}
+        label={t('calendar.balanceOn', { date: formatMonthDay(getLastDate(month).slice(5)) })}
         tone={getSignTone(closingMinutes)}
         onPress={() => navigation.navigate('TimeAccount')}
       />
       <Figure
         value={getPayoutText()}
-        label={t('calendar.payout')}
+        label={t(exceedsMinijobLimit ? 'calendar.aboveMinijobLimit' : 'calendar.payout')}
+        tone={exceedsMinijobLimit ? 'negative' : 'text'}
         onPress={() => navigation.navigate('Calculation', { month })}
       />
     </Row>

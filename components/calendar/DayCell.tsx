@@ -40,6 +40,15 @@ function CellNote({ children }: { children: string }) {
   );
 }
 
+/** Agreements often allow twelve-hour shifts, so a long day alone gets the quieter icon. */
+function HintIcon({ day }: { day: DaySummary }) {
+  return day.hintTypes.every((type) => type === 'longDay') ? (
+    <Icon name="info" size={11} />
+  ) : (
+    <Icon name="warning" size={11} tone="negative" />
+  );
+}
+
 function DayShifts({
   day: { status, shifts, workedMinutes },
   layout: { dayDetail },
@@ -119,7 +128,7 @@ export const DayCell = memo(function DayCell({ date, layout, isToday, handlers }
       <Row gap={0} style={{ justifyContent: 'center' }}>
         <Text variant={isToday || day.holiday ? 'label' : 'caption'}>{getDayOfMonth(date)}</Text>
         {day.holiday && <Icon name="star" size={11} />}
-        {day.hasHints && handlers && <Icon name="warning" size={11} tone="negative" />}
+        {day.hintTypes.length > 0 && handlers && <HintIcon day={day} />}
       </Row>
       {day.status && day.status !== 'work' && (
         <Row style={{ justifyContent: 'center', paddingVertical: 2 }}>

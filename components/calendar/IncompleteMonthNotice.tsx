@@ -42,7 +42,9 @@ export function IncompleteMonthNotice({ month, isAllowanceSource }: Props) {
   const days = missingDates.map((date) => `${getDayOfMonth(date)}.`).join(', ');
   const sentences = [
     isAllowanceSource && t('incomplete.allowanceSource'),
-    hasStatus ? t('incomplete.missingDays', { days }) : t('incomplete.empty'),
+    hasStatus
+      ? t('incomplete.missingDays', { days })
+      : t('incomplete.empty', { month: formatMonth(month) }),
   ];
   return (
     <Notice

@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 
 import { DayCell, type DayHandlers } from './DayCell';
 
-const WEEK_COLUMN_WIDTH = 34;
+const WEEK_COLUMN_WIDTH = 38;
 const DENSITIES = {
   compact: { gap: 1, minHeight: 48 },
   regular: { gap: 3, minHeight: 62 },

@@ -7,7 +7,7 @@ import { sumAmounts } from '@/domain/earnings/line';
 import { findPayTerms, isPaidByWorkedHours } from '@/domain/earnings/rates';
 import { setDayEntry } from '@/domain/edits/dayEdits';
 import type { IsoDate } from '@/domain/model/dates';
-import { dayEntrySchema } from '@/domain/model/day';
+import { dayEntrySchema, isRostered } from '@/domain/model/day';
 import { createPayroll } from '@/domain/statement/payroll';
 import { describeHint } from '@/locales/descriptions/days';
 import { formatDuration } from '@/locales/formatting';
@@ -54,7 +54,8 @@ export function DayResults({ date, children }: { date: IsoDate; children: ReactN
     () => (entry ? createPayroll(setDayEntry(stored.profile, date, entry), stored) : stored),
     [stored, date, entry],
   );
-  const { workedMinutes, isEmployed } = draft.getDayTime(date);
+  const { workedMinutes, isEmployed, isTargetDay, status } = draft.getDayTime(date);
+  const isUncountedAbsence = !!status && isEmployed && !isTargetDay && !isRostered(entry);
   const payTerms = isLocked ? undefined : findPayTerms(draft.profile, date);
   const earnings = payTerms && calculateDayEarnings(draft, date);
   return (
@@ -73,6 +74,7 @@ export function DayResults({ date, children }: { date: IsoDate; children: ReactN
       </Row>
       {!isEmployed && <Notice message={t('day.outsideEmployment')} />}
       {children}
+      {isUncountedAbsence && <Notice message={t('day.uncountedAbsence')} />}
       {listWorkingTimeHints(draft.profile, date).map((hint) => (
         <Notice key={hint.type} kind="warning" message={describeHint(locale, hint)} />
       ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useAppNavigation } from '@/context/navigation';
 import type { HelpTopic } from '@/locales/help';
@@ -8,6 +8,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme/theme';
+import { dismissToast } from '@/ui/Toast';
 
 import { SaveFailureBanner } from '../backup/SaveFailureBanner';
 import { HelpButton } from '../help/HelpButton';
@@ -28,6 +29,8 @@ interface Props {
 export function Page({ title, helpTopic, actions, isModal, onBack, ...screenProps }: Props) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
+  // A toast belongs to the screen on which it appeared.
+  useEffect(dismissToast, []);
   const header = (
     <>
       <Header>
@@ -36,13 +39,7 @@ export function Page({ title, helpTopic, actions, isModal, onBack, ...screenProp
           label={t(isModal ? 'common.close' : 'common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <Text
-          grows
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          style={{ marginLeft: SPACE.tiny }}
-        >
+        <Text grows role="heading" variant="title" numberOfLines={2} style={{ margin: SPACE.tiny }}>
           {title}
         </Text>
         {actions}

@@ -1,11 +1,12 @@
 import type { ComponentType } from 'react';
 
+import { DEFAULT_CONTRACT_TERMS, type EmploymentKind } from '@/domain/model/terms';
 import { useLocale } from '@/locales/LocaleContext';
 import { Notice } from '@/ui/Notice';
 
 import { DateField, TypedDateField } from '../form/DateField';
 import { NameField } from '../form/typedFields';
-import { useFieldValue, useIsFieldShown } from '../form/useField';
+import { useFieldValue, useIsFieldShown, useSetFieldValues } from '../form/useField';
 import { StateField, WorkingTimeFields } from '../settings/contractFields';
 import {
   EmploymentKindField,
@@ -18,11 +19,21 @@ import type { SetupValues } from './setupValues';
 
 function PersonStep() {
   const { t } = useLocale();
+  const setFieldValues = useSetFieldValues();
+  const hasWage = useFieldValue('amountCents') !== undefined;
+
+  function suggestContract(kind: EmploymentKind) {
+    if (hasWage) return;
+    setFieldValues({
+      type: kind === 'civilServant' || kind === 'trainee' ? 'monthly' : 'hourly',
+      weeklyTargetHours: kind === 'minijob' ? 0 : DEFAULT_CONTRACT_TERMS.weeklyTargetHours,
+    });
+  }
   return (
     <>
       <NameField name="name" label={t('common.name')} />
       <StateField />
-      <EmploymentKindField />
+      <EmploymentKindField onSelect={suggestContract} />
     </>
   );
 }

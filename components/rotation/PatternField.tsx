@@ -1,5 +1,5 @@
 import { useProfile } from '@/context/selectors';
-import { listCommonPatterns } from '@/domain/edits/rotationEdits';
+import { hasWholeWeeks, listCommonPatterns } from '@/domain/edits/rotationEdits';
 import { findById } from '@/domain/model/collections';
 import type { Rotation } from '@/domain/model/records';
 import { useLocale } from '@/locales/LocaleContext';
@@ -8,7 +8,8 @@ import { FieldFrame } from '@/ui/FieldFrame';
 
 import { ShiftBadge } from '../calendar/ShiftBadge';
 import { STATUS_ICONS } from '../calendar/statusIcons';
-import { useField } from '../form/useField';
+import { SwitchField } from '../form/choiceFields';
+import { useField, useSetFieldValues } from '../form/useField';
 
 /** Picks a common pattern, or builds one day by day. */
 export function PatternField() {
@@ -19,6 +20,7 @@ export function PatternField() {
     setValue,
     frameProps,
   } = useField<Rotation['pattern']>({ name: 'pattern', label: t('rotation.build') });
+  const setFieldValues = useSetFieldValues();
   const formatCodes = (days: Rotation['pattern']) =>
     days.map((id) => findById(shiftTypes, id ?? undefined)?.code ?? '–').join(' ');
   const createAppendProps = (label: string, id: string | null) => ({
@@ -26,6 +28,16 @@ export function PatternField() {
     spokenLabel: t('rotation.append', { label }),
     onPress: () => setValue([...pattern, id]),
   });
+  /** Weekly patterns belong to businesses that close on weekends, and so on holidays too. */
+  function selectCommonPattern(commonPattern: Rotation['pattern']) {
+    const isWeekly = hasWholeWeeks(commonPattern);
+    setFieldValues({
+      pattern: commonPattern,
+      startsOnMonday: isWeekly,
+      worksOnHolidays: !isWeekly,
+    });
+  }
+
   return (
     <>
       <FieldFrame label={t('rotation.common')}>
@@ -36,7 +48,7 @@ export function PatternField() {
               role="radio"
               label={t(`rotation.patterns.${common.id}`, { codes: formatCodes(common.pattern) })}
               isSelected={common.pattern.join() === pattern.join()}
-              onPress={() => setValue(common.pattern)}
+              onPress={() => selectCommonPattern(common.pattern)}
             />
           ))}
         </ChipRow>
@@ -59,6 +71,9 @@ export function PatternField() {
           <Chip icon="restart_alt" label={t('rotation.clear')} onPress={() => setValue([])} />
         </ChipRow>
       </FieldFrame>
+      {hasWholeWeeks(pattern) && (
+        <SwitchField name="startsOnMonday" label={t('rotation.startsOnMonday')} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useProfile } from '@/context/selectors';
 import { calculateNominalMinutes } from '@/domain/calendar/shiftIntervals';
+import { getPatternStartDate } from '@/domain/edits/rotationEdits';
 import { sumBy } from '@/domain/model/arithmetic';
 import { findById } from '@/domain/model/collections';
 import { addDays, getDayOfMonth, getWeekday, toEpochDay, WEEKDAYS } from '@/domain/model/dates';
@@ -22,10 +23,13 @@ export function PatternPreview() {
   const { shiftTypes } = useProfile();
   const pattern = useFieldValue<Rotation['pattern']>('pattern') ?? [];
   const startDate = dateSchema.safeParse(useFieldValue('startDate')).data;
+  const startsOnMonday = useFieldValue<boolean>('startsOnMonday');
   if (!startDate || pattern.length === 0) return null;
 
+  const firstDate = getPatternStartDate({ startDate, pattern, startsOnMonday });
+
   const days = pattern.map((id, index) => ({
-    date: addDays(startDate, index),
+    date: addDays(firstDate, index),
     shiftType: findById(shiftTypes, id ?? undefined),
   }));
   const cycleMinutes = sumBy(days, ({ shiftType }) =>
@@ -46,7 +50,7 @@ export function PatternPreview() {
             {formatShortWeekday(weekday)}
           </Text>
         ))}
-        {WEEKDAYS.slice(1, getWeekday(toEpochDay(startDate))).map((weekday) => (
+        {WEEKDAYS.slice(1, getWeekday(toEpochDay(firstDate))).map((weekday) => (
           <Stack key={weekday} style={COLUMN_STYLE} />
         ))}
         {days.map(({ date, shiftType }) => (

@@ -13,6 +13,7 @@ import {
   CommissionFields,
   CompanyPensionFields,
   MonthlyAllowanceFields,
+  MonthlyAllowanceOptions,
   MonthlyAmountField,
   PublicSectorPensionFields,
 } from './fields/monthlyRuleFields';
@@ -67,6 +68,7 @@ export const RULE_FORMS: Record<RuleKind, RuleForm> = {
     icon: 'payments',
     helpTopic: 'monthlyRules',
     Fields: MonthlyAllowanceFields,
+    Options: MonthlyAllowanceOptions,
     defaults: { isProrated: true },
   },
   holidayBonus: { ...BONUS, icon: 'beach_access', defaults: { months: [6] } },

@@ -2,6 +2,7 @@
 import {
   EMPLOYMENT_KINDS,
   EMPLOYMENT_TYPE_SETTINGS,
+  type EmploymentKind,
   getEmploymentDefaults,
   TAX_CLASSES,
 } from '@/domain/model/terms';
@@ -11,7 +12,7 @@ import { ChoiceField, SwitchField } from '../form/choiceFields';
 import { AmountField, NumberField, PercentField } from '../form/typedFields';
 import { useFieldValue, useIsFieldShown, useSetFieldValues } from '../form/useField';
 
-export function EmploymentKindField() {
+export function EmploymentKindField({ onSelect }: { onSelect?: (kind: EmploymentKind) => void }) {
   const { t } = useLocale();
   const setFieldValues = useSetFieldValues();
   return (
@@ -21,7 +22,10 @@ export function EmploymentKindField() {
       helpTopic="employment"
       values={EMPLOYMENT_KINDS}
       getLabel={(kind) => t(`settings.employmentKinds.${kind}`)}
-      onSelect={(kind) => setFieldValues(getEmploymentDefaults(kind))}
+      onSelect={(kind) => {
+        setFieldValues(getEmploymentDefaults(kind));
+        onSelect?.(kind);
+      }}
     />
   );
 }

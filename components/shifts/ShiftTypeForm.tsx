@@ -13,7 +13,7 @@ import { hasSameTimes, type ShiftType, shiftTypeSchema } from '@/domain/model/sh
 import { useLocale } from '@/locales/LocaleContext';
 import { Section } from '@/ui/Section';
 import { Row, Stack } from '@/ui/Stack';
-import { COLOR_PAIRS } from '@/ui/theme/swatches';
+import { suggestColorPair } from '@/ui/theme/swatches';
 
 import { MultiChoiceField } from '../form/choiceFields';
 import { ColorFields } from '../form/ColorFields';
@@ -62,7 +62,13 @@ export function ShiftTypeForm({ shiftTypeId }: { shiftTypeId?: string }) {
     .filter(supportsShiftTypes)
     .filter((rule) => !hasRuleEnded(rule, today));
   const form = useSchemaForm(formSchema, {
-    ...(stored ?? { id: createId(), name: '', code: '', breaks: [], ...COLOR_PAIRS.orange }),
+    ...(stored ?? {
+      id: createId(),
+      name: '',
+      code: '',
+      breaks: [],
+      ...suggestColorPair(profile.shiftTypes),
+    }),
     ruleIds: rules
       .filter((rule) => appliesToShiftType(rule, shiftTypeId ?? ''))
       .map(({ id }) => id),

@@ -16,7 +16,7 @@ interface Props {
 
 /** The statement in the order of a slip. */
 export const StatementLines = memo(function StatementLines({ statement, onSelectLine }: Props) {
-  const { t, formatCents } = useLocale();
+  const { t, formatCents, formatSignedCents } = useLocale();
   const renderLines = (lines: Line[], isDeduction = false) => (
     <>
       {lines.map((line, index) => (
@@ -47,17 +47,19 @@ export const StatementLines = memo(function StatementLines({ statement, onSelect
           {statement.pensionEffectCents !== 0 && (
             <ValueRow
               label={t('statement.pensionEffect')}
-              value={formatCents(statement.pensionEffectCents)}
+              value={formatSignedCents(statement.pensionEffectCents)}
             />
           )}
           <ValueRow
             label={t('statement.taxableGross')}
             value={formatCents(statement.taxableGrossCents)}
           />
-          <ValueRow
-            label={t('statement.contributoryGross')}
-            value={formatCents(statement.contributoryGrossCents)}
-          />
+          {statement.contributionLines.length > 0 && (
+            <ValueRow
+              label={t('statement.contributoryGross')}
+              value={formatCents(statement.contributoryGrossCents)}
+            />
+          )}
         </Card>
       </Section>
       <Section title={t('statement.deductions')}>

@@ -13,7 +13,7 @@ import { Notice, type NoticeKind } from '@/ui/Notice';
 
 import { IncompleteMonthNotice } from '../calendar/IncompleteMonthNotice';
 
-function describeNotice(
+export function describeNotice(
   { t, formatCents, formatShortMonthName }: Locale,
   notice: StatementNotice,
 ): { kind: NoticeKind; message: string } {
@@ -44,6 +44,13 @@ function describeNotice(
         .join('; ');
       return { kind: 'info', message: t('statement.notices.estimatedMonths', { months }) };
     }
+    case 'privatePremium':
+      return {
+        kind: 'info',
+        message: t('statement.notices.privatePremium', {
+          amount: formatCents(notice.premiumCents),
+        }),
+      };
     case 'minijobLimit': {
       const amounts = {
         amount: formatCents(Math.abs(notice.remainingCents)),

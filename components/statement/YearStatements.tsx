@@ -48,26 +48,16 @@ function MonthCard({ statement }: { statement: Statement }) {
 export function YearStatements({ year }: { year: number }) {
   const { t, formatCents } = useLocale();
   const statements = listMonthsInYear(year).map(usePayroll().getStatement);
-  const formatTotal = (getCents: (statement: Statement) => number) =>
-    formatCents(sumBy(statements, getCents));
+  const renderTotal = (label: string, getCents: (statement: Statement) => number) => (
+    <InsightCard label={label} value={formatCents(sumBy(statements, getCents))} minWidth={165} />
+  );
   return (
     <>
-      <Row>
-        <InsightCard
-          label={t('statement.gross')}
-          value={formatTotal(({ totalGrossCents }) => totalGrossCents)}
-        />
-        <InsightCard label={t('statement.net')} value={formatTotal(({ netCents }) => netCents)} />
-      </Row>
-      <Row>
-        <InsightCard
-          label={t('reports.columns.taxFree')}
-          value={formatTotal(({ taxFreeCents }) => taxFreeCents)}
-        />
-        <InsightCard
-          label={t('calendar.payout')}
-          value={formatTotal(({ payoutCents }) => payoutCents)}
-        />
+      <Row wraps>
+        {renderTotal(t('statement.gross'), ({ totalGrossCents }) => totalGrossCents)}
+        {renderTotal(t('statement.net'), ({ netCents }) => netCents)}
+        {renderTotal(t('reports.columns.taxFree'), ({ taxFreeCents }) => taxFreeCents)}
+        {renderTotal(t('calendar.payout'), ({ payoutCents }) => payoutCents)}
       </Row>
       <YearBarChart
         title={t('statement.netByMonth')}

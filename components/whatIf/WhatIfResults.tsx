@@ -21,6 +21,7 @@ import { ValueRow } from '@/ui/ValueRow';
 
 import { IncompleteMonthNotice } from '../calendar/IncompleteMonthNotice';
 import { useValidValues } from '../form/useSchemaForm';
+import { WhatIfWarnings } from './WhatIfWarnings';
 
 function OutcomeSection({ title, outcome }: { title: string; outcome: WhatIfOutcome }) {
   const { t, formatCents, formatSignedCents, formatMonth } = useLocale();
@@ -62,7 +63,7 @@ function OutcomeSection({ title, outcome }: { title: string; outcome: WhatIfOutc
         {renderTotal(t('statement.net'), 'netCents')}
         {bankedMinutes !== 0 && (
           <ValueRow
-            label={t('accounts.timeAccount')}
+            label={t('whatIf.bankedInMonth')}
             value={formatSignedDuration(bankedMinutes)}
             tone={getSignTone(bankedMinutes)}
           />
@@ -77,6 +78,9 @@ function OutcomeSection({ title, outcome }: { title: string; outcome: WhatIfOutc
           />
         ))}
       </Card>
+      {outcome.extraMinutes !== 0 && months.length > 1 && (
+        <Caption>{t('whatIf.laterMonths')}</Caption>
+      )}
     </Section>
   );
 }
@@ -106,6 +110,7 @@ export function WhatIfResults() {
       {listIncompleteSourceMonths(payroll, month).includes(month) && (
         <IncompleteMonthNotice month={month} />
       )}
+      <WhatIfWarnings change={change} changed={result.changed} />
       {paidOutOutcome && <OutcomeSection title={t('whatIf.ifPaidOut')} outcome={paidOutOutcome} />}
       <OutcomeSection
         title={t(paidOutOutcome ? 'whatIf.ifTimeOff' : 'whatIf.result')}

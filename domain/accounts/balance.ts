@@ -3,7 +3,7 @@ import { getMonth, type IsoDate, type IsoMonth } from '../model/dates';
 import { isRostered } from '../model/day';
 import type { TimePayout } from '../model/records';
 import { sumDayTimes } from './dayTime';
-import { type LedgerMonth, sumMinutesInMonth } from './ledger';
+import { type LedgerMonth, sumCorrectionMinutes, sumMinutesInMonth } from './ledger';
 import { createTimesheet, type Timesheet } from './timesheet';
 
 /** Returns the ledger row of `date`'s month up to the end of that day. The cap applies only when a month closes. */
@@ -13,7 +13,11 @@ export function getLedgerMonthUntil(timesheet: Timesheet, date: IsoDate): Ledger
   const isPast = (record: { date: IsoDate }) => record.date <= date;
   const { openingMinutes } = timesheet.getLedgerMonth(month);
   const totals = sumDayTimes(timesheet.getMonthTime(month).days.filter(isPast));
-  const correctionMinutes = sumMinutesInMonth(timeCorrections.filter(isPast), month);
+  const correctionMinutes = sumCorrectionMinutes(
+    timeCorrections.filter(isPast),
+    month,
+    openingMinutes,
+  );
   const paidOutMinutes = sumMinutesInMonth(timePayouts.filter(isPast), month);
   const closingMinutes =
     openingMinutes + totals.overtimeMinutes + correctionMinutes - paidOutMinutes;

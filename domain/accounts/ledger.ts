@@ -1,7 +1,7 @@
 import { sumBy } from '../model/arithmetic';
 import { addMonths, getMonth, type IsoMonth, LAST_DATE } from '../model/dates';
 import { findFirstStatusDate, getMonthEndTerms, type Profile } from '../model/profile';
-import type { TimePayout } from '../model/records';
+import type { TimeCorrection, TimePayout } from '../model/records';
 import type { TimeTotals } from './dayTime';
 
 /** closing = opening + overtime + corrections − paid out. */
@@ -19,13 +19,25 @@ export function sumMinutesInMonth(records: readonly TimePayout[], month: IsoMont
   return sumBy(records, ({ date, minutes }) => (date.startsWith(month) ? minutes : 0));
 }
 
+/** An opening balance replaces what earlier months carried over. */
+export function sumCorrectionMinutes(
+  corrections: readonly TimeCorrection[],
+  month: IsoMonth,
+  openingMinutes: number,
+): number {
+  const hasOpeningBalance = corrections.some(
+    ({ date, isOpeningBalance }) => isOpeningBalance && date.startsWith(month),
+  );
+  return sumMinutesInMonth(corrections, month) - (hasOpeningBalance ? openingMinutes : 0);
+}
+
 function calculateLedgerMonth(
   profile: Profile,
   month: IsoMonth,
   openingMinutes: number,
   totals: TimeTotals,
 ): LedgerMonth {
-  const correctionMinutes = sumMinutesInMonth(profile.timeCorrections, month);
+  const correctionMinutes = sumCorrectionMinutes(profile.timeCorrections, month, openingMinutes);
   const accruedMinutes = openingMinutes + totals.overtimeMinutes + correctionMinutes;
   const closingMinutes = Math.min(
     accruedMinutes - sumMinutesInMonth(profile.timePayouts, month),

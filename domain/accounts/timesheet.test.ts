@@ -108,3 +108,12 @@ test('two unpaid days that are weeks apart cost two days of salary, not the week
 
   expect(payroll.getStatement('2027-02').totalGrossCents).toBe(323143);
 });
+
+test('an opening balance replaces the overtime of earlier months', () => {
+  const payroll = buildPayroll({
+    days: { '2027-01-12': { shifts: ['L'] } },
+    timeCorrections: [{ date: '2027-02-01', minutes: 600, isOpeningBalance: true }],
+  });
+
+  expect(payroll.getLedgerMonth('2027-02').closingMinutes).toBe(600);
+});

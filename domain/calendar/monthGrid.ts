@@ -1,6 +1,6 @@
 /** What the calendar, the printed month and the widgets show for each day. */
 import type { Timesheet } from '../accounts/timesheet';
-import { listWorkingTimeHints } from '../accounts/workingTimeHints';
+import { listWorkingTimeHints, type WorkingTimeHint } from '../accounts/workingTimeHints';
 import { sumBy } from '../model/arithmetic';
 import { findById } from '../model/collections';
 import { type IsoDate, type IsoMonth, listDatesInMonth } from '../model/dates';
@@ -18,7 +18,7 @@ export interface DaySummary {
   holiday: Holiday | undefined;
   appointments: Appointment[];
   hasExpenses: boolean;
-  hasHints: boolean;
+  hintTypes: WorkingTimeHint['type'][];
 }
 
 export interface GridWeek {
@@ -45,7 +45,7 @@ export function summarizeDay(timesheet: Timesheet, date: IsoDate): DaySummary {
     holiday: timesheet.findHoliday(date),
     appointments,
     hasExpenses: expenses.length > 0,
-    hasHints: listWorkingTimeHints(profile, date).length > 0,
+    hintTypes: listWorkingTimeHints(profile, date).map(({ type }) => type),
   };
 }
 

@@ -142,3 +142,28 @@ test("a slip's allowance is compared with the rule's next version after an edit"
 
   expect(differences).toMatchObject([{ ruleName: 'Night', difference: 0 }]);
 });
+
+test('a rule that was not paid at all is named', () => {
+  expect(getVerdict(createSlip({ rules: [NIGHT_RULE] })).causes).toEqual([
+    { type: 'missingLine', line: { kind: 'sunday', name: 'Sunday' } },
+  ]);
+});
+
+test('allowances that were not continued during a sickness are named', () => {
+  const days = {
+    '2027-02-05': { status: 'sick', shifts: ['N'] },
+    '2027-02-06': { status: 'sick', shifts: ['N'] },
+  };
+  const slip = createSlip({ days, profile: { sickAllowanceMethod: 'none' } });
+
+  expect(getVerdict(slip, { days }).causes).toEqual([
+    { type: 'missingLine', line: { kind: 'sickAllowance' } },
+  ]);
+});
+
+test.each([
+  [{ hasChurchTax: true }, { type: 'churchTax', isCharged: true }],
+  [{ hasPensionInsurance: false }, { type: 'pensionInsurance', isCharged: false }],
+])('a slip calculated with %j has that cause named', (profile, expectedCause) => {
+  expect(getVerdict(createSlip({ profile })).causes).toEqual([expectedCause]);
+});

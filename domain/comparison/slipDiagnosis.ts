@@ -2,8 +2,10 @@ import type { IsoMonth } from '../model/dates';
 import type { Slip } from '../model/records';
 import { listIncompleteSourceMonths } from '../statement/notices';
 import { createPayroll, type Payroll } from '../statement/payroll';
+import { listDeductionHypotheses } from './deductionHypotheses';
+import { listPayHypotheses } from './payHypotheses';
+import type { SlipCause } from './slipCause';
 import { listSlipDifferences, type SlipDifference, type SlipField } from './slipDifferences';
-import { listDeductionHypotheses, listPayHypotheses, type SlipCause } from './slipHypotheses';
 
 const PAY_FIELDS: SlipField[] = ['workedMinutes', 'allowanceCents', 'totalGrossCents'];
 
@@ -19,8 +21,17 @@ export interface SlipDiagnosis {
 }
 
 /** Payroll programs round in slightly different ways, so one cent or one minute is no finding. */
-export function exceedsRounding({ difference }: SlipDifference): boolean {
+export function exceedsRounding({ difference }: Pick<SlipDifference, 'difference'>): boolean {
   return Math.abs(difference) > 1;
+}
+
+/** Total gross is compared first, because the taxes on one-time pay need the whole year. */
+function reproducesSlip(payroll: Payroll, month: IsoMonth, slip: Slip): boolean {
+  const difference = slip.totalGrossCents - payroll.getGross(month).totalGrossCents;
+  return (
+    !exceedsRounding({ difference }) &&
+    !listSlipDifferences(payroll, month, slip).some(exceedsRounding)
+  );
 }
 
 function listCauses(
@@ -33,11 +44,8 @@ function listCauses(
     ? listPayHypotheses
     : listDeductionHypotheses;
   return listHypotheses(payroll, month, slip)
-    .filter(
-      ({ createAssumedProfile }) =>
-        !listSlipDifferences(createPayroll(createAssumedProfile(), payroll), month, slip).some(
-          exceedsRounding,
-        ),
+    .filter(({ createAssumedProfile }) =>
+      reproducesSlip(createPayroll(createAssumedProfile(), payroll), month, slip),
     )
     .map(({ cause }) => cause);
 }

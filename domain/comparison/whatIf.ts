@@ -30,6 +30,8 @@ export interface WhatIfResult {
   outcome: WhatIfOutcome;
   /** Where the extra time is banked: the outcome if it were paid out instead. */
   paidOutOutcome?: WhatIfOutcome;
+  /** The payroll with the change made. */
+  changed: Payroll;
 }
 
 function listComparedMonths(firstMonth: IsoMonth): IsoMonth[] {
@@ -78,7 +80,7 @@ export function calculateWhatIf(payroll: Payroll, change: WhatIfChange): WhatIfR
 
   const payTerms = findMonthEndPayTerms(changedProfile, month);
   const bankedMinutes = Math.min(outcome.bankedMinutes, outcome.extraMinutes);
-  if (!payTerms || isPaidByWorkedHours(payTerms) || bankedMinutes <= 0) return { outcome };
+  if (!payTerms || isPaidByWorkedHours(payTerms) || bankedMinutes <= 0) return { outcome, changed };
   const paidOut = createPayroll(addTimePayout(changedProfile, month, bankedMinutes), changed);
-  return { outcome, paidOutOutcome: compareYear(payroll, paidOut, month) };
+  return { outcome, changed, paidOutOutcome: compareYear(payroll, paidOut, month) };
 }

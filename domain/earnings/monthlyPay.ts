@@ -2,7 +2,7 @@
 import { calculatePercentCents } from '../model/arithmetic';
 import { getMonthRange, type IsoMonth } from '../model/dates';
 import { findInForce } from '../model/history';
-import { findEmployedRange, type Profile } from '../model/profile';
+import { findEmployedRange, getMonthEndTerms, type Profile } from '../model/profile';
 import type { Adjustment } from '../model/records';
 import {
   type CompanyPensionRule,
@@ -24,13 +24,24 @@ export function getEmployerPensionCents(rule: CompanyPensionRule): number {
   return calculatePercentCents(rule.amountCents, rule.employerPercent ?? DEFAULT_EMPLOYER_PERCENT);
 }
 
-function calculateRuleLines(rule: MonthlyRule, revenueCents: number): Partial<LineGroups> {
+function getPartTimeCents(fullTimeCents: number, weeklyHours: number, fullTimeHours = 0): number {
+  const isPartTime = weeklyHours > 0 && weeklyHours < fullTimeHours;
+  return isPartTime ? Math.round((fullTimeCents * weeklyHours) / fullTimeHours) : fullTimeCents;
+}
+
+function calculateRuleLines(
+  rule: MonthlyRule,
+  revenueCents: number,
+  weeklyHours: number,
+): Partial<LineGroups> {
   const createLines = (amountCents: number) => [createRuleLine(rule, { amountCents })];
   switch (rule.kind) {
-    case 'monthlyAllowance':
-      return rule.taxExempt
-        ? { afterNetLines: createLines(rule.amountCents) }
-        : { payLines: createLines(rule.amountCents) };
+    case 'monthlyAllowance': {
+      const lines = createLines(
+        getPartTimeCents(rule.amountCents, weeklyHours, rule.fullTimeHours),
+      );
+      return rule.taxExempt ? { afterNetLines: lines } : { payLines: lines };
+    }
     case 'commission':
       return {
         payLines: [
@@ -84,8 +95,9 @@ export function calculateMonthlyPay(
   rules: readonly MonthlyRule[],
 ): LineGroups {
   const { revenueCents = 0, adjustments = [] } = profile.months[month] ?? {};
+  const { weeklyTargetHours } = getMonthEndTerms(profile, month);
   const groups = [
-    ...rules.map((rule) => calculateRuleLines(rule, revenueCents)),
+    ...rules.map((rule) => calculateRuleLines(rule, revenueCents, weeklyTargetHours)),
     ...adjustments.map(calculateAdjustmentLines),
   ];
   return {

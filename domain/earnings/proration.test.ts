@@ -63,3 +63,12 @@ test('unpaid days in a reference month do not lower a prorated bonus', () => {
 
   expect(getExtraCents(scenario, '2027-11')).toBe(313200);
 });
+
+test('part time earns its share of a full-time allowance', () => {
+  const scenario = {
+    profile: { weeklyTargetHours: 30 },
+    rules: [{ ...ALLOWANCE, fullTimeHours: 40 }],
+  };
+
+  expect(getExtraCents(scenario, '2027-06')).toBe(18750);
+});

@@ -111,3 +111,12 @@ test('a rotation puts no shift on the weekend inside a vacation that was booked 
 
   expect([profile.days['2027-01-16'], profile.days['2027-01-17']]).toEqual([undefined, undefined]);
 });
+
+test('a weekly pattern from a Friday keeps its weekend free', () => {
+  const pattern = ['F', 'F', 'F', 'F', 'F', null, null];
+  const rotation = { ...ROTATION, pattern, startDate: '2027-01-08', startsOnMonday: true };
+
+  const profile = applyRotation(buildPayroll(), rotation);
+
+  expect(listCodes(profile, ['2027-01-08', '2027-01-09', '2027-01-11'])).toEqual(['F', 'off', 'F']);
+});

@@ -2,6 +2,7 @@ import type { Timesheet } from '../accounts/timesheet';
 import { findById } from '../model/collections';
 import {
   addDays,
+  getWeekday,
   type IsoDate,
   type IsoMonth,
   listDates,
@@ -45,9 +46,25 @@ export function listCommonPatterns(
   });
 }
 
-/** The pattern repeats in both directions from `startDate`. */
-function getPatternIndex({ startDate, pattern }: Rotation, date: IsoDate): number {
-  const dayOffset = toEpochDay(date) - toEpochDay(startDate);
+export function hasWholeWeeks(pattern: Rotation['pattern']): boolean {
+  return pattern.length > 0 && pattern.length % WEEKDAYS.length === 0;
+}
+
+/** Returns the date of the pattern's first day. */
+export function getPatternStartDate({
+  startDate,
+  pattern,
+  startsOnMonday,
+}: Pick<Rotation, 'startDate' | 'pattern' | 'startsOnMonday'>): IsoDate {
+  return startsOnMonday && hasWholeWeeks(pattern)
+    ? addDays(startDate, 1 - getWeekday(toEpochDay(startDate)))
+    : startDate;
+}
+
+/** The pattern repeats in both directions from its first day. */
+function getPatternIndex(rotation: Rotation, date: IsoDate): number {
+  const { pattern } = rotation;
+  const dayOffset = toEpochDay(date) - toEpochDay(getPatternStartDate(rotation));
   return ((dayOffset % pattern.length) + pattern.length) % pattern.length;
 }
 
@@ -124,6 +141,7 @@ export function continueRotation(rotation: Rotation, endDate: IsoDate): Rotation
     ...rotation,
     startDate,
     endDate,
+    startsOnMonday: false,
     pattern: [...rotation.pattern.slice(index), ...rotation.pattern.slice(0, index)],
   };
 }

@@ -29,6 +29,8 @@ export const timeCorrectionSchema = z.strictObject({
   date: dateSchema,
   minutes: signedMinutesSchema,
   note: noteSchema,
+  /** `minutes` is then the balance with which the month starts, whatever is entered before it. */
+  isOpeningBalance: z.boolean().optional(),
 });
 export type TimeCorrection = z.infer<typeof timeCorrectionSchema>;
 
@@ -105,5 +107,7 @@ export const rotationSchema = dateRangeSchema.safeExtend({
     .min(1, 'emptySelection')
     .max(MAX_PATTERN_DAY_COUNT, 'patternTooLong'),
   worksOnHolidays: z.boolean(),
+  /** A pattern of whole weeks then counts from the Monday of `startDate`'s week. */
+  startsOnMonday: z.boolean().optional(),
 });
 export type Rotation = z.infer<typeof rotationSchema>;

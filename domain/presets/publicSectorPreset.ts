@@ -78,13 +78,14 @@ function listTimeRules(
 
 function listTvoedMonthlyRules(
   { sector, payGroup, shiftSystem }: PublicSectorAnswers,
-  hoursRatio: number,
+  fullTimeHours: number,
 ): PresetRule[] {
   const isCare = sector !== 'other';
   const createAllowance = (nameKey: PresetRule['nameKey'], fullTimeCents: number): PresetRule => ({
     nameKey,
     kind: 'monthlyAllowance',
-    amountCents: Math.round(fullTimeCents * hoursRatio),
+    amountCents: fullTimeCents,
+    fullTimeHours,
     isProrated: true,
     validFrom: '2025-07-01',
   });
@@ -110,9 +111,9 @@ export function buildPublicSectorPreset(answers: PublicSectorAnswers): Preset {
     fullTimeHours = getUsualFullTimeHours(answers.sector),
     pension,
   } = answers;
-  const hoursRatio = Math.min(weeklyTargetHours / fullTimeHours, 1);
-  const rules = listTimeRules(answers, hoursRatio === 1);
-  if (answers.agreement === 'tvoed') rules.push(...listTvoedMonthlyRules(answers, hoursRatio));
+
+  const rules = listTimeRules(answers, weeklyTargetHours >= fullTimeHours);
+  if (answers.agreement === 'tvoed') rules.push(...listTvoedMonthlyRules(answers, fullTimeHours));
   if (pension !== 'none')
     rules.push({ nameKey: 'vbl', kind: 'publicSectorPension', ...VBL_RATES[pension] });
   return {

@@ -10,8 +10,16 @@ import {
   listMonthsInYear,
 } from '../model/dates';
 import { findEmployedRange } from '../model/profile';
+import { getTaxpayer } from '../tax/taxpayer';
 import { selectTaxTable } from '../tax/taxTables';
 import type { Payroll } from './payroll';
+
+interface MinijobNotice {
+  type: 'minijobLimit';
+  limitCents: number;
+  /** Negative above the limit. */
+  remainingCents: number;
+}
 
 export type StatementNotice =
   | { type: 'daysBeforePayRate'; firstPaidDate: IsoDate }
@@ -21,16 +29,28 @@ export type StatementNotice =
       tableYear: number;
     }
   | { type: 'estimatedMonths'; months: IsoMonth[] }
-  | { type: 'minijobLimit'; limitCents: number; remainingCents: number };
+  | { type: 'privatePremium'; premiumCents: number }
+  | MinijobNotice;
 
-function listTaxTableNotices(month: IsoMonth, taxYear: number | undefined): StatementNotice[] {
+function listTaxTableNotices(payroll: Payroll, month: IsoMonth): StatementNotice[] {
+  const { taxYear } = payroll.profile;
   const table = selectTaxTable(month, taxYear);
   const years = { year: taxYear ?? getYear(month), tableYear: getYear(table.validFrom) };
   const notices: StatementNotice[] = [];
   if (years.tableYear !== years.year) notices.push({ type: 'missingTaxTable', ...years });
   else if (years.year !== getYear(month)) notices.push({ type: 'fixedTaxYear', ...years });
-  if (table.isProvisional) notices.push({ type: 'provisionalTaxTable', ...years });
+  if (table.isProvisional && payroll.getStatement(month).taxLines.length > 0)
+    notices.push({ type: 'provisionalTaxTable', ...years });
   return notices;
+}
+
+export function findMinijobNotice(payroll: Payroll, month: IsoMonth): MinijobNotice | undefined {
+  const { employmentType, contributoryGrossCents } = payroll.getStatement(month);
+  if (employmentType !== 'minijob') return undefined;
+  const limitCents = toHundredths(
+    selectTaxTable(month, payroll.profile.taxYear).insurance.minijobLimit,
+  );
+  return { type: 'minijobLimit', limitCents, remainingCents: limitCents - contributoryGrossCents };
 }
 
 export function listStatementNotices(payroll: Payroll, month: IsoMonth): StatementNotice[] {
@@ -44,13 +64,13 @@ export function listStatementNotices(payroll: Payroll, month: IsoMonth): Stateme
     notices.push({ type: 'daysBeforePayRate', firstPaidDate });
   }
 
-  if (statement.employmentType === 'minijob') {
-    const limitCents = toHundredths(selectTaxTable(month, profile.taxYear).insurance.minijobLimit);
-    notices.push({
-      type: 'minijobLimit',
-      limitCents,
-      remainingCents: limitCents - statement.contributoryGrossCents,
-    });
+  const { hasHealthInsurance, privatePremiumCents } = getTaxpayer(profile, month);
+  if (!hasHealthInsurance && privatePremiumCents > 0)
+    notices.push({ type: 'privatePremium', premiumCents: privatePremiumCents });
+
+  const minijobNotice = findMinijobNotice(payroll, month);
+  if (minijobNotice) {
+    notices.push(minijobNotice);
   } else if (statement.oneTimeCents > 0) {
     const usesMarchClause = statement.contributionLines.some(({ earnedMonth }) => earnedMonth);
     const previousYearMonths = usesMarchClause ? listMonthsInYear(getYear(month) - 1) : [];
@@ -59,7 +79,7 @@ export function listStatementNotices(payroll: Payroll, month: IsoMonth): Stateme
     );
     if (months.length > 0) notices.push({ type: 'estimatedMonths', months });
   }
-  return [...notices, ...listTaxTableNotices(month, profile.taxYear)];
+  return [...notices, ...listTaxTableNotices(payroll, month)];
 }
 
 /** Lists `month` and the months whose allowances it pays, as far as they are employed but incomplete. */

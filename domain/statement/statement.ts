@@ -1,5 +1,5 @@
 import { createLine, hasAmount, type Line, sumAmounts } from '../earnings/line';
-import { getMonthRange, type IsoMonth } from '../model/dates';
+import { getLastDate, getMonthRange, type IsoMonth } from '../model/dates';
 import { getInForce } from '../model/history';
 import { findEmployedRange, type Profile } from '../model/profile';
 import { calculateDeductions, type Deductions } from './deductions';
@@ -26,6 +26,13 @@ function listSubsidyLines(profile: Profile, month: IsoMonth): Line[] {
   return [createLine('privateSubsidy', { amountCents: privateSubsidyCents })].filter(hasAmount);
 }
 
+/** Labor law does not govern a civil servant's pay. The tax law behind a rule's line still does. */
+function listPayLines(profile: Profile, month: IsoMonth, { payLines }: Gross): Line[] {
+  if (getInForce(profile.taxTerms, getLastDate(month)).employmentKind !== 'civilServant')
+    return payLines;
+  return payLines.map((line) => (line.ruleId ? line : { ...line, legalBasis: undefined }));
+}
+
 export function calculateStatement(source: GrossSource, month: IsoMonth): Statement {
   const gross = source.getGross(month);
   const deductions = calculateDeductions(source, month);
@@ -38,6 +45,7 @@ export function calculateStatement(source: GrossSource, month: IsoMonth): Statem
     ...gross,
     ...deductions,
     month,
+    payLines: listPayLines(source.profile, month, gross),
     afterNetLines,
     taxableGrossCents,
     contributoryGrossCents: gross.contributoryRegularCents + gross.oneTimeCents,

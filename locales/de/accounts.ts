@@ -19,6 +19,8 @@ export const accountsTexts = {
     openingBalance: 'Anfangsstand',
     openingQuestion:
       'Hast du schon Plus- oder Minusstunden? Du findest sie auf deinem letzten Zeitnachweis.',
+    openingMonth: 'Stand zu Beginn des Monats',
+    openingMonthHint: 'Was du in früheren Monaten einträgst, ändert diesen Stand nicht.',
     startAtZero: 'Bei null starten',
     enterOpening: 'Stand eintragen',
     correction: 'Korrektur',

@@ -100,7 +100,8 @@ export const generalTexts = {
     payoutExceedsBalance: 'So viele Plusstunden hast du in diesem Monat nicht.',
     noWorkedDay: 'Trag in diesem Monat zuerst eine Schicht ein.',
     noPayRate: 'Für dieses Datum ist noch kein Lohn eingetragen.',
-    noAbsenceDay: 'In diesem Zeitraum liegt kein Arbeitstag.',
+    noAbsenceDay:
+      'In diesem Zeitraum liegt kein Arbeitstag. Trag zuerst die Schichten ein, die ausfallen.',
     patternTooLong: 'Eine Schichtfolge kann höchstens 20 Wochen lang sein.',
     rangeTooLong: 'Möglich sind höchstens 20 Jahre.',
     profileTooLarge:

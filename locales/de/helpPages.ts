@@ -6,7 +6,7 @@ export const helpPages = {
 - Wische zur Seite für den nächsten Monat. Ein Tipp auf den Monatsnamen springt weiter.
 - Oben stehen Stunden, Zeitkonto am Monatsende und Auszahlung. Jede Zahl lässt sich antippen.
 - Links stehen Kalenderwoche und Wochenstunden.
-- Ein Stern markiert Feiertage, ein Dreieck einen Hinweis zur Arbeitszeit.`,
+- Ein Stern markiert Feiertage, ein Dreieck oder ein i einen Hinweis zur Arbeitszeit.`,
   },
   day: {
     title: 'Einen Tag bearbeiten',
@@ -29,7 +29,7 @@ Hinweise zu Pausen, Ruhezeit und Mindestlohn halten dich nie vom Speichern ab.`,
     title: 'Schichtfolge',
     body: `Eine Schichtfolge wiederholt sich und füllt deinen Kalender für Monate. Wähle eine übliche Folge oder baue sie Tag für Tag, bis zu 20 Wochen lang.
 
-**Erster Tag der Folge** ist der Tag, an dem dein Rhythmus von vorn beginnt. Urlaub, Krankheit, eigene Zeiten, Termine und Spesen bleiben erhalten.
+Am **ersten Tag** beginnt dein Rhythmus von vorn. Eine Folge aus ganzen Wochen kann stattdessen ab dem Montag dieser Woche zählen. Urlaub, Krankheit, eigene Zeiten, Termine und Spesen bleiben erhalten.
 
 Wird an Feiertagen nicht gearbeitet, bleiben sie leer und werden bezahlt. Die letzte Folge kannst du später fortsetzen.`,
   },
@@ -74,7 +74,7 @@ Die Jahresübersicht erreichst du oben über die Balken. Nicht berechnet werden 
     title: 'Lohnzettel prüfen',
     body: `Trag **Gesamtbrutto** und **Netto** von deiner Lohnabrechnung ein. Das Netto heißt dort oft **Netto-Verdienst** oder **Gesetzliches Netto**. Ein Minus bedeutet: Du hast weniger bekommen als berechnet.
 
-Eine Ursache nennt die App nur, wenn sie damit alle deine Zahlen nachrechnen kann: eine fehlende Schicht, spätere Zuschläge, eine andere Steuerklasse oder der Zuschlag für Kinderlose. Für einen anderen Zusatzbeitrag braucht sie auch die Zeile Krankenversicherung.
+Eine Ursache nennt die App nur, wenn sie damit alle deine Zahlen nachrechnen kann: eine fehlende Schicht oder Zeile, spätere Zuschläge, eine andere Steuerklasse, Kirchensteuer, Rentenversicherung oder der Zuschlag für Kinderlose. Für einen anderen Zusatzbeitrag braucht sie auch die Zeile Krankenversicherung.
 
 Das PDF kannst du an dein Lohnbüro schicken.`,
   },
@@ -147,7 +147,7 @@ Eine monatliche **Anwesenheitsprämie** entfällt durch einen Krankheitstag, nic
   },
   monthlyRules: {
     title: 'Zulagen, Provision, VL, Parken',
-    body: `- Eine **monatliche Zulage** wie die Pflegezulage zählt zum Brutto. Ein Jobticket-Zuschuss kann ohne Abzüge kommen.
+    body: `- Eine **monatliche Zulage** wie die Pflegezulage zählt zum Brutto und wird in einem Teilmonat meist gekürzt wie das Gehalt. Ein Jobticket-Zuschuss kann ohne Abzüge kommen.
 - **Provision** ist ein Anteil am Umsatz des Monats.
 - Bei **vermögenswirksamen Leistungen** zählt der Anteil des Arbeitgebers zum Brutto, und die ganze Sparrate geht vom Netto ab.
 - Eine **Parkgebühr** geht vom Netto ab.`,
@@ -238,7 +238,7 @@ In einem angebrochenen Monat wird ein Gehalt nach Kalendertagen gekürzt und tag
 
 Das Soll läuft nur zwischen deinem ersten und letzten geplanten Tag. Eine Lücke von mehr als 14 Tagen zählt nicht. Ungeplante Monate erzeugen also keine Minusstunden.
 
-Weicht der Zeitnachweis deines Arbeitgebers ab, gleiche ihn mit einer **Korrektur** an.`,
+Der **Anfangsstand** gilt zu Beginn seines Monats, egal was davor eingetragen ist. Weicht der Zeitnachweis deines Arbeitgebers ab, gleiche ihn mit einer **Korrektur** an.`,
   },
   overtimeAccount: {
     title: 'Überstundenkonto',
@@ -252,7 +252,7 @@ Eine **Auszahlung** erscheint auf der Abrechnung ihres Monats. Eine **Obergrenze
 
 Beginnst du ab dem 1. Juli oder gehst bis zum 30. Juni, gibt es ein Zwölftel je vollem Monat.
 
-Resturlaub wird übertragen und zuerst verbraucht. Die App warnt vor dem Stichtag, zieht die Tage aber erst ab, wenn du es bestätigst.`,
+Resturlaub wird übertragen und zuerst verbraucht. Den Übertrag aus der Zeit vor der App trägst du selbst ein. Die App warnt vor dem Stichtag, zieht die Tage aber erst ab, wenn du es bestätigst.`,
   },
   reports: {
     title: 'Berichte',
@@ -270,7 +270,7 @@ Gibt es keinen Druckdienst, wird das PDF geteilt. Als **Bild** verschickst du de
     title: 'Sicherung, Import und Export',
     body: `Deine Daten liegen nur auf diesem Gerät und sind **nicht** in dessen Cloud-Sicherung. Erstelle deshalb regelmäßig eine Sicherung und bewahre sie woanders auf. Sie enthält alle Profile und ist nicht verschlüsselt.
 
-Beim Einspielen wird die Datei erst ganz geprüft. Sie ersetzt alle Profile; zum ersetzten Stand kannst du bis zum nächsten Einspielen zurückwechseln.
+Beim Einspielen wird die Datei erst ganz geprüft. Sie ersetzt die Profile, die sie enthält; andere bleiben. Zum zuletzt ersetzten Stand kannst du zurückwechseln.
 
 Für andere Apps gibt es deine Tage als CSV und deine Schichten als Kalenderdatei.`,
   },

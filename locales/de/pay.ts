@@ -46,6 +46,8 @@ export const payTexts = {
         'Die Lohnsteuer {{tableYear}} ist vorläufig: Der amtliche Rechenplan steht noch aus.',
       estimatedMonths:
         'Für die Einmalzahlung ist dein Lohn in unvollständigen Monaten geschätzt ({{months}}).',
+      privatePremium:
+        'Von der Auszahlung zahlst du noch {{amount}} an deine eigene Kranken- und Pflegeversicherung.',
       minijobRemaining: 'Noch {{amount}} bis zur Minijob-Grenze von {{limit}}.',
       minijobExceeded:
         '{{amount}} über der Minijob-Grenze von {{limit}}. Sprich mit deinem Arbeitgeber.',
@@ -225,7 +227,7 @@ export const payTexts = {
     incomplete: 'Ohne vollständigen Plan ist kein Urteil möglich. Unvollständig: {{months}}.',
     firstDifference: 'Erste Abweichung: {{label}}.',
     noCause:
-      'Eine Ursache wurde nicht gefunden. Weitere Zahlen, etwa Stunden, Lohnsteuer oder Krankenversicherung, grenzen sie ein.',
+      'Eine Ursache wurde nicht gefunden. Weitere Zahlen von deiner Lohnabrechnung grenzen sie ein.',
     otherCause: 'Ebenso möglich:',
     markMatches: '✓ Geprüft',
     markDiffers: 'Geprüft, weicht ab',
@@ -246,10 +248,14 @@ export const payTexts = {
       allowanceDelay_other:
         'Die Zahlen passen, wenn Zuschläge {{count}} Monate später gezahlt werden.',
       taxClass: 'Die Zahlen passen zu Steuerklasse {{taxClass}}.',
-      withSurcharge:
-        'Die Zahlen passen, wenn in der Pflegeversicherung der Zuschlag für Kinderlose abgezogen wird.',
-      withoutSurcharge:
-        'Die Zahlen passen, wenn in der Pflegeversicherung kein Zuschlag für Kinderlose abgezogen wird.',
+      missingLine: '{{amount}} weniger: Die Zahlen passen, wenn „{{name}}“ ganz fehlt.',
+      charged: 'Die Zahlen passen, wenn {{deduction}} abgezogen wird.',
+      notCharged: 'Die Zahlen passen, wenn {{deduction}} nicht abgezogen wird.',
+      deductions: {
+        childlessSurcharge: 'der Zuschlag für Kinderlose in der Pflegeversicherung',
+        churchTax: 'die Kirchensteuer',
+        pensionInsurance: 'der Beitrag zur Rentenversicherung',
+      },
       healthExtraRate: 'Die Zahlen passen zu einem Zusatzbeitrag von {{percent}}.',
     },
     fields: {
@@ -292,6 +298,9 @@ export const payTexts = {
     firstMonth: 'im ersten Monat',
     netPerHour: 'netto je Extrastunde',
     beforeAfter: 'vorher {{before}}, nachher {{after}}',
+    bankedInMonth: 'Zeitkonto im Monat',
+    laterMonths:
+      'Spätere Monate ändern sich durch später gezahlte Zuschläge und durch Durchschnitte, etwa für den Urlaub.',
     payoutByMonth: 'Auszahlung je Monat',
     types: {
       extraShift: 'Extraschicht',

@@ -26,7 +26,7 @@ export function describeDay(locale: Locale, day: DaySummary): string {
     day.workedMinutes > 0 && locale.formatDecimalHours(day.workedMinutes),
     ...day.appointments.map(({ title }) => title),
     day.hasExpenses && t('day.expenses'),
-    day.hasHints && t('calendar.hasHints'),
+    day.hintTypes.length > 0 && t('calendar.hasHints'),
   ]
     .filter(Boolean)
     .join(', ');

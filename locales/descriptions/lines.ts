@@ -5,11 +5,18 @@ import { getMonthNumber } from '@/domain/model/dates';
 import { formatDuration } from '../formatting';
 import type { Locale } from '../locale';
 
-export function getLineTitle({ t }: Locale, { kind, name }: Line): string {
+export function getLineName({ t }: Locale, { kind, name }: Pick<Line, 'kind' | 'name'>): string {
   if (!name) return t(`statement.kinds.${kind}`);
   return kind === 'vacationAllowance' || kind === 'sickAllowance'
     ? t(`statement.continued.${kind}`, { name })
     : name;
+}
+
+/** Returns the name with the line's percent: "Nachtzuschlag 25 %". */
+export function getLineTitle(locale: Locale, line: Line): string {
+  const share = line.formula.type === 'time' && line.formula.share;
+  const name = getLineName(locale, line);
+  return share ? `${name} ${locale.formatPercent(share.percent)}` : name;
 }
 
 function describeShares(
@@ -72,12 +79,12 @@ function describeExemption(
     : t('statement.partlyTaxFree', { amount: formatCents(taxFreeCents) });
 }
 
-/** Returns the text below a line's title: "25 % · 37:30 h × 5,00 € · steuerfrei". */
+/** Returns the text below a line's title: "37:30 h × 5,00 € · steuerfrei". */
 export function describeLine(locale: Locale, line: Line): string {
   const { formula, earnedMonth } = line;
   return [
     line.isOneTime && !line.ruleId && locale.t('statement.onOneTimePay'),
-    formula.type === 'time' && formula.share && locale.formatPercent(formula.share.percent),
+
     describeFormula(locale, formula),
     formula.type === 'fixed' && line.days.map(({ date }) => locale.formatShortDay(date)).join(', '),
     line.employedMonthCount &&

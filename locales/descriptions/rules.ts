@@ -33,6 +33,7 @@ function listShiftRuleClauses(locale: Locale, rule: ShiftRule): Clause[] {
     percent === undefined
       ? t('rules.sentence.perHour', { amount: locale.formatCents(amountCents) })
       : locale.formatPercent(percent),
+    percent !== undefined && days.length === 0 && !window && t('rules.sentence.everyHour'),
     days.length > 0 && t('rules.sentence.onDays', { days: days.join(', ') }),
     window &&
       t('rules.sentence.window', {
@@ -76,6 +77,9 @@ function listAmountClauses(locale: Locale, rule: Rule): Clause[] {
     return [
       t(`rules.sentence.${unit}`, { amount: formatCents(rule.amountCents) }),
       isDailyRule(rule) && unit === 'perMonth' && t('rules.sentence.withoutSickDay'),
+      !isDailyRule(rule) &&
+        !!rule.fullTimeHours &&
+        t('rules.sentence.atFullTime', { hours: locale.formatNumber(rule.fullTimeHours) }),
       rule.taxExempt && t('statement.taxFree'),
     ];
   }

@@ -1,10 +1,11 @@
+import type { SlipCause } from '@/domain/comparison/slipCause';
 import type { SlipDiagnosis } from '@/domain/comparison/slipDiagnosis';
 import type { SlipDifference } from '@/domain/comparison/slipDifferences';
-import type { SlipCause } from '@/domain/comparison/slipHypotheses';
 import type { Profile } from '@/domain/model/profile';
 
 import { formatDuration, formatMonthDay, formatSignedDuration } from '../formatting';
 import type { Locale } from '../locale';
+import { getLineName } from './lines';
 
 export function formatSlipDifference(
   { t, formatCents, formatSignedCents }: Locale,
@@ -37,13 +38,16 @@ function describeCause(
       const shiftTypes = profile.shiftTypes.filter(({ id }) =>
         cause.shifts.some(({ shiftTypeId }) => shiftTypeId === id),
       );
-      const sentence = t(`slip.causes.${missingCents > 0 ? cause.type : 'missingHours'}`, {
+      return t(`slip.causes.${missingCents > 0 ? cause.type : 'missingHours'}`, {
         amount: locale.formatCents(missingCents),
         shift: shiftTypes.map(({ name }) => name).join('/'),
       });
-      const dates = cause.shifts.map(({ date }) => formatMonthDay(date.slice(5))).join(', ');
-      return `${sentence} ${t('slip.causes.candidateDates', { dates })}`;
     }
+    case 'missingLine':
+      return t('slip.causes.missingLine', {
+        amount: locale.formatCents(missingCents),
+        name: getLineName(locale, cause.line),
+      });
     case 'allowanceDelay':
       return cause.delayMonthCount === 0
         ? t('slip.causes.noDelay')
@@ -51,7 +55,11 @@ function describeCause(
     case 'taxClass':
       return t('slip.causes.taxClass', { taxClass: cause.taxClass });
     case 'childlessSurcharge':
-      return t(cause.isCharged ? 'slip.causes.withSurcharge' : 'slip.causes.withoutSurcharge');
+    case 'churchTax':
+    case 'pensionInsurance':
+      return t(`slip.causes.${cause.isCharged ? 'charged' : 'notCharged'}`, {
+        deduction: t(`slip.causes.deductions.${cause.type}`),
+      });
     case 'healthExtraRate':
       return t('slip.causes.healthExtraRate', { percent: locale.formatPercent(cause.percent) });
   }
@@ -70,6 +78,15 @@ export function describeVerdict(
     differences.find(({ field }) => field === 'totalGrossCents')?.difference ?? 0
   );
   const causes = verdict.causes.map((cause) => describeCause(locale, profile, cause, missingCents));
-  const explanation = causes.join(` ${t('slip.otherCause')} `) || t('slip.noCause');
-  return `${t('slip.firstDifference', { label: formatSlipDifference(locale, verdict.firstDifference).label })} ${explanation}`;
+  const shifts = verdict.causes.flatMap((cause) => ('shifts' in cause ? cause.shifts : []));
+  const dates = [...new Set(shifts.map(({ date }) => formatMonthDay(date.slice(5))))].join(', ');
+  return [
+    t('slip.firstDifference', {
+      label: formatSlipDifference(locale, verdict.firstDifference).label,
+    }),
+    causes.join(` ${t('slip.otherCause')} `) || t('slip.noCause'),
+    dates && t('slip.causes.candidateDates', { dates }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -20,6 +20,8 @@ export const accountsTexts: typeof germanTexts = {
     emptyMessage: 'Enter shifts in the calendar and your account fills up.',
     openingBalance: 'Opening balance',
     openingQuestion: 'Do you already have plus or minus hours? They are on your last time sheet.',
+    openingMonth: 'Balance at the start of the month',
+    openingMonthHint: 'What you enter in earlier months does not change this balance.',
     startAtZero: 'Start at zero',
     enterOpening: 'Enter balance',
     correction: 'Correction',

@@ -101,7 +101,7 @@ export const generalTexts: typeof germanTexts = {
     payoutExceedsBalance: 'You do not have that many plus hours in this month.',
     noWorkedDay: 'First enter a shift in this month.',
     noPayRate: 'No wage is entered for this date.',
-    noAbsenceDay: 'There is no working day in this range.',
+    noAbsenceDay: 'There is no working day in this range. First enter the shifts that you miss.',
     patternTooLong: 'A rotation can be 20 weeks long at most.',
     rangeTooLong: 'The limit is 20 years.',
     profileTooLarge:

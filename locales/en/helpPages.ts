@@ -8,7 +8,7 @@ export const helpPages: typeof germanPages = {
 - Swipe sideways for the next month. Tap the month’s name to jump further.
 - The top shows hours, the time balance at the month’s end and the payout. You can tap each figure.
 - The left side shows the calendar week and its hours.
-- A star marks a holiday, and a triangle a working-time hint.`,
+- A star marks a holiday, and a triangle or an i a working-time hint.`,
   },
   day: {
     title: 'Editing a day',
@@ -31,7 +31,7 @@ When you change the times, you pick the date from which assigned days follow. A 
     title: 'Rotation',
     body: `A rotation repeats and fills your calendar for months. Pick a common one or build it day by day, up to 20 weeks long.
 
-**First day of the pattern** is the day on which your rhythm starts over. Vacation, sickness, own times, appointments and expenses are kept.
+Your rhythm starts over on the **first day**. A pattern of whole weeks can count from that week’s Monday instead. Vacation, sickness, own times, appointments and expenses are kept.
 
 If holidays are not worked, they stay empty and are paid. You can continue the last rotation later.`,
   },
@@ -76,7 +76,7 @@ The bars at the top open the year overview. Short-time work, garnishments and on
     title: 'Comparing with a slip',
     body: `Enter **total gross** (Gesamtbrutto) and **net** from your slip. Net is often called **Netto-Verdienst** or **Gesetzliches Netto**. A minus means that you got less than calculated.
 
-The app names a cause only if it reproduces all your figures: a missing shift, delayed allowances, another tax class or the childless surcharge. To find another extra rate it also needs the health insurance line.
+The app names a cause only if it reproduces all your figures: a missing shift or line, delayed allowances, another tax class, church tax, pension insurance or the childless surcharge. To find another extra rate it also needs the health insurance line.
 
 You can send the PDF to your payroll office.`,
   },
@@ -149,7 +149,7 @@ A sick day cancels a monthly **attendance bonus**. Vacation does not.`,
   },
   monthlyRules: {
     title: 'Allowances, commission, savings, parking',
-    body: `- A **monthly allowance**, such as a care allowance, is part of gross. A transit pass subsidy can come without deductions.
+    body: `- A **monthly allowance**, such as a care allowance, is part of gross, and is usually reduced like the salary in a partial month. A transit pass subsidy can come without deductions.
 - **Commission** is a share of the month’s revenue.
 - With an **asset-building benefit** (VL), your employer’s share is part of gross, and the whole saving is deducted from net.
 - A **parking fee** is deducted from net.`,
@@ -240,7 +240,7 @@ In a partial month a salary is reduced by calendar day and taxed by day. Your va
 
 The target runs only between your first and your last planned day. A gap of more than 14 days does not count, so unplanned months create no minus hours.
 
-If your employer’s time sheet differs, align it with a **correction**.`,
+The **opening balance** holds at the start of its month, whatever is entered before it. If your employer’s time sheet differs, align it with a **correction**.`,
   },
   overtimeAccount: {
     title: 'Overtime account',
@@ -254,7 +254,7 @@ A **payout** appears on the statement of its month. A **cap** is in your works a
 
 If you start from 1 July or leave by 30 June, you get a twelfth for each full month.
 
-Unused days carry over and are used first. The app warns before their date, but deducts them only when you confirm.`,
+Unused days carry over and are used first. Enter the carry-over from before you used the app yourself. The app warns before their date, but deducts them only when you confirm.`,
   },
   reports: {
     title: 'Reports',
@@ -272,7 +272,7 @@ Without a print service, the PDF is shared. An **image** is the fastest way to s
     title: 'Backup, import and export',
     body: `Your data is on this device only, and is **not** in its cloud backup. So create a backup regularly and keep it somewhere else. It holds every profile and is not encrypted.
 
-A restore first checks the whole file. It replaces all profiles; you can switch back to the replaced data until the next restore.
+A restore first checks the whole file. It replaces the profiles that it holds; others stay. You can switch back to the data that was last replaced.
 
 For other apps, your days are available as CSV and your shifts as a calendar file.`,
   },

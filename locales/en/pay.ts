@@ -47,6 +47,8 @@ export const payTexts: typeof germanTexts = {
         'Wage tax for {{tableYear}} is provisional: the official flow chart is still pending.',
       estimatedMonths:
         'For the one-time pay, your pay in incomplete months is estimated ({{months}}).',
+      privatePremium:
+        'From the payout you still pay {{amount}} to your own health and care insurance.',
       minijobRemaining: '{{amount}} left to the Minijob limit of {{limit}}.',
       minijobExceeded: '{{amount}} above the Minijob limit of {{limit}}. Talk to your employer.',
     },
@@ -218,8 +220,7 @@ export const payTexts: typeof germanTexts = {
     match: 'Every figure entered matches to the cent.',
     incomplete: 'There is no verdict without a complete roster. Incomplete: {{months}}.',
     firstDifference: 'First difference: {{label}}.',
-    noCause:
-      'No cause was found. More figures, such as hours, wage tax or health insurance, narrow it down.',
+    noCause: 'No cause was found. More figures from your slip narrow it down.',
     otherCause: 'Equally possible:',
     markMatches: '✓ Checked',
     markDiffers: 'Checked, differs',
@@ -239,9 +240,14 @@ export const payTexts: typeof germanTexts = {
       allowanceDelay_one: 'The figures fit if allowances are paid one month later.',
       allowanceDelay_other: 'The figures fit if allowances are paid {{count}} months later.',
       taxClass: 'The figures fit tax class {{taxClass}}.',
-      withSurcharge: 'The figures fit if the childless surcharge is charged in care insurance.',
-      withoutSurcharge:
-        'The figures fit if the childless surcharge is not charged in care insurance.',
+      missingLine: '{{amount}} less: the figures fit if “{{name}}” is missing entirely.',
+      charged: 'The figures fit if {{deduction}} is deducted.',
+      notCharged: 'The figures fit if {{deduction}} is not deducted.',
+      deductions: {
+        childlessSurcharge: 'the childless surcharge in care insurance',
+        churchTax: 'church tax',
+        pensionInsurance: 'the pension contribution',
+      },
       healthExtraRate: 'The figures fit an extra health rate of {{percent}}.',
     },
     fields: {
@@ -283,6 +289,9 @@ export const payTexts: typeof germanTexts = {
     firstMonth: 'in the first month',
     netPerHour: 'net per extra hour',
     beforeAfter: 'before {{before}}, after {{after}}',
+    bankedInMonth: 'Time account in the month',
+    laterMonths:
+      'Later months change through delayed allowances and through averages, such as that for vacation.',
     payoutByMonth: 'Payout by month',
     types: {
       extraShift: 'Extra shift',

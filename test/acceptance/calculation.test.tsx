@@ -38,7 +38,7 @@ test('acceptance 3: a night rule of 25 % at 20 € an hour pays 40.00 € for a 
   await press('Speichern');
 
   expect(
-    screen.getByLabelText('Nachtzuschlag, 25 % · 8:00 h × 5,00 € · steuerfrei, 40,00 €'),
+    screen.getByLabelText('Nachtzuschlag 25 %, 8:00 h × 5,00 € · steuerfrei, 40,00 €'),
   ).toBeOnTheScreen();
 });
 
@@ -48,7 +48,7 @@ test('acceptance 3: an unpaid 30-minute break lowers the night allowance to 37.5
   await saveRuleAndOpenCalculation();
 
   expect(
-    screen.getByLabelText('Nachtzuschlag, 25 % · 7:30 h × 5,00 € · steuerfrei, 37,50 €'),
+    screen.getByLabelText('Nachtzuschlag 25 %, 7:30 h × 5,00 € · steuerfrei, 37,50 €'),
   ).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ test('acceptance 3: a night rule that includes breaks pays 40.00 € despite the
   await saveRuleAndOpenCalculation();
 
   expect(
-    screen.getByLabelText('Nachtzuschlag, 25 % · 8:00 h × 5,00 € · 37,50 € steuerfrei, 40,00 €'),
+    screen.getByLabelText('Nachtzuschlag 25 %, 8:00 h × 5,00 € · 37,50 € steuerfrei, 40,00 €'),
   ).toBeOnTheScreen();
 });
 

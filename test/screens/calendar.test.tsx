@@ -1,6 +1,8 @@
+import { screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { FEBRUARY, SALARY, buildAppointment } from '@/test/buildProfile';
+
+import { buildAppointment, FEBRUARY, SALARY } from '@/test/buildProfile';
 import {
   launchWithProfile,
   longPress,
@@ -10,7 +12,6 @@ import {
   select,
   waitUntilIdle,
 } from '@/test/screenActions';
-import { screen, within } from '@testing-library/react-native';
 
 async function swipeMonth(translationX) {
   fireGestureHandler(getByGestureTestId('monthSwipe'), [{ state: State.END, translationX }]);
@@ -92,7 +93,7 @@ test('the header shows the hours against the target, the balance and the payout'
   await launchWithProfile({ payRates: [SALARY], rotation: { pattern: 'LTTTT--', ...FEBRUARY } });
 
   expect(screen.getByLabelText('168:00 h von 160:00 h')).toBeOnTheScreen();
-  expect(screen.getByLabelText('+8:00 h Zeitkonto')).toBeOnTheScreen();
+  expect(screen.getByLabelText('+8:00 h Konto 28.02.')).toBeOnTheScreen();
   expect(screen.getByLabelText('2.314,83 € Auszahlung')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,6 @@
-import { FEBRUARY, NIGHT_RULE, SALARY, buildProfile } from '@/test/buildProfile';
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile, FEBRUARY, NIGHT_RULE, SALARY } from '@/test/buildProfile';
 import {
   fillFields,
   launchWithProfile,
@@ -7,7 +9,6 @@ import {
   readStoredProfile,
   select,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const NIGHT_WEEKS = { rules: [NIGHT_RULE], rotation: { pattern: 'NNNNN--', ...FEBRUARY } };
 const SALARIED = { payRates: [SALARY], rotation: { pattern: 'TTTTT--', ...FEBRUARY } };
@@ -35,7 +36,7 @@ test('the figures of a 50-minute shift multiply to its amount', async () => {
 test('a line opens its explanation with the legal basis and the days behind it', async () => {
   await openCalculation(NIGHT_WEEKS);
 
-  await press(/^Night,/);
+  await press(/^Night 25/);
 
   expect(screen.getByText(/^Rechtsgrundlage: .*§ 3b/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Montag, 1. Februar, 7:30 h')).toBeOnTheScreen();
@@ -111,7 +112,7 @@ test('a what-if on banked hours shows both outcomes', async () => {
   expect(
     screen.getByLabelText('Brutto, vorher 3.480,00 €, nachher 3.680,00 €, +200,00 €'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Zeitkonto, +10:00 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Zeitkonto im Monat, +10:00 h')).toBeOnTheScreen();
 });
 
 test('a what-if stores nothing', async () => {
@@ -122,4 +123,16 @@ test('a what-if stores nothing', async () => {
   await fillFields({ 'Neuer Lohn': '4000' });
 
   expect(await readStoredProfile(services)).toEqual(buildProfile(SALARIED));
+});
+
+test('a what-if warns when an extra shift exceeds the Minijob limit', async () => {
+  await openCalculation({
+    profile: { weeklyTargetHours: 0, employmentType: 'minijob' },
+    rotation: { pattern: 'F------', ...FEBRUARY },
+  });
+  await press('Was wäre, wenn');
+
+  await select('Früh');
+
+  expect(screen.getByText(/^117,00 € über der Minijob-Grenze/)).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ const LOCATIONS = Array.from({ length: STRIPE_COUNT }, (_, index) =>
 
 /** Fills a parent that clips its overflow with diagonal stripes of `color` (`#rrggbb`). */
 export function Hatch({ color }: { color: string }) {
-  const stripeColor = `${color}38`;
+  const stripeColor = `${color}2a`;
   const colors = LOCATIONS.map((_, index) => (index % 4 < 2 ? stripeColor : `${color}00`));
   return (
     <LinearGradient

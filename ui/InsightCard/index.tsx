@@ -8,10 +8,12 @@ interface Props {
   value: string;
   label: string;
   tone?: Tone;
+  /** In a `Row` that wraps, a card takes a line of its own below this width. */
+  minWidth?: number;
 }
 
 /** A big figure over its label. Two share a `Row`. */
-export function InsightCard({ value, label, tone }: Props) {
+export function InsightCard({ value, label, tone, minWidth }: Props) {
   const { colors } = useTheme();
   return (
     <View
@@ -19,9 +21,10 @@ export function InsightCard({ value, label, tone }: Props) {
       aria-label={`${label}, ${value}`}
       style={{
         flex: 1,
+        minWidth,
         alignSelf: 'stretch',
         padding: SPACE.inset,
-        paddingRight: SPACE.tiny,
+        paddingRight: SPACE.gap,
         borderRadius: RADIUS.card,
         backgroundColor: colors.card,
       }}

@@ -50,8 +50,8 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} /> : leading}
       <Stack grows gap={0}>
-        <Row align="flex-start">
-          <Text grows variant={isPlain ? 'body' : 'strong'}>
+        <Row wraps style={{ justifyContent: 'space-between', rowGap: 0 }}>
+          <Text variant={isPlain ? 'body' : 'strong'} style={{ flexShrink: 1 }}>
             {title}
           </Text>
           {!!value && (

@@ -17,6 +17,7 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 import { RADIUS, SPACE } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
+import { dismissToast } from '../Toast';
 import { Underlay } from '../Underlay';
 import { useBackButton } from './useBackButton';
 
@@ -98,6 +99,7 @@ export function Sheet({ title, onClose, children }: Props) {
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
+    dismissToast();
     sheetRef.current?.present();
     setIsSheetOpen(true);
     return () => setIsSheetOpen(false);

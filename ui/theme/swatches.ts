@@ -12,5 +12,14 @@ export const COLOR_PAIRS = {
   gray: { backgroundColor: '#60646c', textColor: '#ffffff' },
 };
 
-export type SwatchName = keyof typeof COLOR_PAIRS;
+type SwatchName = keyof typeof COLOR_PAIRS;
 export const SWATCH_NAMES = Object.keys(COLOR_PAIRS) as SwatchName[];
+
+/** Returns the first pair whose background none of `items` has. */
+export function suggestColorPair(items: readonly { backgroundColor: string }[]) {
+  const usedColors = items.map(({ backgroundColor }) => backgroundColor);
+  return (
+    Object.values(COLOR_PAIRS).find((pair) => !usedColors.includes(pair.backgroundColor)) ??
+    COLOR_PAIRS.gray
+  );
+}

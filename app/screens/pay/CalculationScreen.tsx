@@ -4,8 +4,9 @@ import { MonthStatement } from '@/components/statement/MonthStatement';
 import { StatementHours } from '@/components/statement/StatementHours';
 import { PayGate, useCanShowPay } from '@/components/trial/PayGate';
 import type { ScreenProps } from '@/context/navigation';
-import { useToday } from '@/context/selectors';
-import { getFirstDate, getYear } from '@/domain/model/dates';
+import { useProfile, useToday } from '@/context/selectors';
+import { getMonthRange, getYear } from '@/domain/model/dates';
+import { findEmployedRange } from '@/domain/model/profile';
 import { useLocale } from '@/locales/LocaleContext';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -16,6 +17,8 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
   const { t } = useLocale();
   const today = useToday();
   const canShowPay = useCanShowPay();
+  const { startDate } =
+    findEmployedRange(useProfile(), getMonthRange(month)) ?? getMonthRange(month);
   const footer = (
     <Row wraps gap={6}>
       <Button
@@ -24,7 +27,7 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
         label={t('whatIf.title')}
         onPress={() =>
           navigation.navigate('WhatIf', {
-            date: today.startsWith(month) ? today : getFirstDate(month),
+            date: today.startsWith(month) ? today : startDate,
           })
         }
       />

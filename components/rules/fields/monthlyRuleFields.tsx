@@ -3,7 +3,7 @@ import { useLocale } from '@/locales/LocaleContext';
 import { Chip, ChipRow } from '@/ui/Chip';
 
 import { SwitchField } from '../../form/choiceFields';
-import { AmountField, PercentField } from '../../form/typedFields';
+import { AmountField, HoursField, PercentField } from '../../form/typedFields';
 import { useSetFieldValues } from '../../form/useField';
 import { RefundField } from './sharedFields';
 
@@ -32,6 +32,17 @@ export function MonthlyAllowanceFields() {
       />
       <RefundField />
     </>
+  );
+}
+
+export function MonthlyAllowanceOptions() {
+  const { t } = useLocale();
+  return (
+    <HoursField
+      name="fullTimeHours"
+      label={t('rules.fields.fullTimeHours')}
+      hint={t('rules.fields.fullTimeHoursHint')}
+    />
   );
 }
 

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { centsSchema, monthNumbersSchema, percentSchema, ratePercentSchema } from '../fields';
+import { weeklyHoursSchema } from '../terms';
 import { addIssue } from '../validation';
 import { checkPercentOrAmount, ruleBaseSchema } from './ruleBase';
 
@@ -23,6 +24,8 @@ const monthlyAllowanceRuleSchema = ruleBaseSchema.safeExtend({
   kind: z.literal('monthlyAllowance'),
   amountCents: centsSchema,
   taxExempt: z.boolean().optional(),
+  /** The weekly hours for which `amountCents` is meant. Fewer hours earn their share of it. */
+  fullTimeHours: weeklyHoursSchema.min(1, 'weeklyHoursOutOfRange').optional(),
   /** Reduces the amount by calendar day, as a salary is. */
   isProrated: z.boolean().optional(),
 });

@@ -1,40 +1,21 @@
-/** What an employer may have done differently, each as a profile that can be recalculated. */
 import { listDayShares } from '../earnings/dayEarnings';
 import { listEarnedMonths } from '../earnings/earnings';
 import { type Line, sumAmounts } from '../earnings/line';
 import { setWorkedShifts } from '../edits/dayEdits';
-import { changeContractTerms, changeTaxTerms } from '../edits/termEdits';
-import { sumBy, toHundredths } from '../model/arithmetic';
+import { deleteRule } from '../edits/ruleEdits';
+import { changeContractTerms } from '../edits/termEdits';
 import { groupBy } from '../model/collections';
 import { addDays, addMonths, getFirstDate, type IsoDate, type IsoMonth } from '../model/dates';
 import { getMonthEndTerms, type Profile } from '../model/profile';
 import type { Slip } from '../model/records';
 import { isShiftRule } from '../model/rules/rule';
 import { isRuleActive } from '../model/rules/ruleBase';
-import { ALLOWANCE_DELAYS, TAX_CLASSES, type TaxClass } from '../model/terms';
+import { ALLOWANCE_DELAYS } from '../model/terms';
 import type { Payroll } from '../statement/payroll';
-import { getTaxpayer } from '../tax/taxpayer';
+import type { Hypothesis } from './slipCause';
 
 /** A day's shares are rounded one by one, so their sum can be this far above its true value. */
 const SHARE_TOLERANCE_CENTS = 5;
-const MAX_PLAUSIBLE_EXTRA_PERCENT = 6;
-
-export type SlipCause =
-  | { type: 'rounding' }
-  /** `shifts` lists every shift of the same value: the figures cannot tell them apart. */
-  | {
-      type: 'missingShift' | 'missingShiftAllowances';
-      shifts: { date: IsoDate; shiftTypeId: string }[];
-    }
-  | { type: 'allowanceDelay'; delayMonthCount: number }
-  | { type: 'taxClass'; taxClass: TaxClass }
-  | { type: 'childlessSurcharge'; isCharged: boolean }
-  | { type: 'healthExtraRate'; percent: number };
-
-export interface Hypothesis {
-  cause: SlipCause;
-  createAssumedProfile: () => Profile;
-}
 
 /** Both halves of a split rule keep its id, so that they still form one line. */
 function suspendShiftRules(profile: Profile, date: IsoDate): Profile {
@@ -110,6 +91,33 @@ function listShiftHypotheses(
   ];
 }
 
+function addTaxableAdjustment(profile: Profile, month: IsoMonth, amountCents: number): Profile {
+  const entry = profile.months[month];
+  const adjustment = { name: 'assumed', amountCents, treatment: 'taxable' } as const;
+  const adjustments = [...(entry?.adjustments ?? []), adjustment];
+  return { ...profile, months: { ...profile.months, [month]: { ...entry, adjustments } } };
+}
+
+/** Tries all lines of one rule, and all lines of one kind among those that no rule pays. */
+function listLineHypotheses(payroll: Payroll, month: IsoMonth, missingCents: number): Hypothesis[] {
+  const { profile } = payroll;
+  const groups = groupBy(
+    payroll.getStatement(month).payLines,
+    ({ ruleId, kind }) => ruleId ?? kind,
+  );
+  // Without a rule, a lower one may take over its minutes, so less than its line can be missing.
+  const canExplain = (lines: Line[]) =>
+    missingCents > 0 &&
+    (lines[0]?.ruleId
+      ? sumAmounts(lines) >= missingCents - 1
+      : Math.abs(sumAmounts(lines) - missingCents) <= 1);
+  return [...groups.values()].filter(canExplain).map(([{ kind, name, ruleId }]) => ({
+    cause: { type: 'missingLine', line: { kind, name: ruleId && name } },
+    createAssumedProfile: () =>
+      ruleId ? deleteRule(profile, ruleId) : addTaxableAdjustment(profile, month, -missingCents),
+  }));
+}
+
 function listDelayHypotheses({ profile }: Payroll, month: IsoMonth): Hypothesis[] {
   const startDate = getFirstDate(addMonths(month, -Math.max(...ALLOWANCE_DELAYS)));
   return ALLOWANCE_DELAYS.filter(
@@ -126,58 +134,7 @@ export function listPayHypotheses(payroll: Payroll, month: IsoMonth, slip: Slip)
   const missingCents = payroll.getStatement(month).totalGrossCents - slip.totalGrossCents;
   return [
     ...listShiftHypotheses(payroll, month, missingCents),
+    ...listLineHypotheses(payroll, month, missingCents),
     ...listDelayHypotheses(payroll, month),
-  ];
-}
-
-/** Some extra rate fits almost any net, so this needs the slip's health contribution as evidence. */
-function listExtraRateHypotheses(payroll: Payroll, month: IsoMonth, slip: Slip): Hypothesis[] {
-  const healthLines = payroll
-    .getStatement(month)
-    .contributionLines.filter(({ kind }) => kind === 'health');
-  const baseCents = sumBy(healthLines, ({ formula }) =>
-    formula.type === 'percent' ? (formula.shares[0]?.baseCents ?? 0) : 0,
-  );
-  if (slip.healthCents === undefined || baseCents === 0) return [];
-  const employeePercentChange = (100 * (slip.healthCents - sumAmounts(healthLines))) / baseCents;
-  const percent =
-    toHundredths(
-      getTaxpayer(payroll.profile, month).healthExtraPercent + 2 * employeePercentChange,
-    ) / 100;
-  if (percent < 0 || percent > MAX_PLAUSIBLE_EXTRA_PERCENT) return [];
-  return [
-    {
-      cause: { type: 'healthExtraRate', percent },
-      createAssumedProfile: () =>
-        changeTaxTerms(payroll.profile, undefined, { healthExtraPercent: percent }),
-    },
-  ];
-}
-
-/** Lists the explanations for a difference that arises after total gross. */
-export function listDeductionHypotheses(
-  payroll: Payroll,
-  month: IsoMonth,
-  slip: Slip,
-): Hypothesis[] {
-  const { profile } = payroll;
-  const taxpayer = getTaxpayer(profile, month);
-  const isCharged = !taxpayer.hasChildlessSurcharge;
-  return [
-    ...TAX_CLASSES.filter((taxClass) => taxClass !== taxpayer.taxClass).map(
-      (taxClass): Hypothesis => ({
-        cause: { type: 'taxClass', taxClass },
-        createAssumedProfile: () => changeTaxTerms(profile, undefined, { taxClass }),
-      }),
-    ),
-    {
-      cause: { type: 'childlessSurcharge', isCharged },
-      createAssumedProfile: () =>
-        changeTaxTerms({ ...profile, birthDate: undefined }, undefined, {
-          isParent: !isCharged,
-          childrenUnder25Count: 0,
-        }),
-    },
-    ...listExtraRateHypotheses(payroll, month, slip),
   ];
 }
