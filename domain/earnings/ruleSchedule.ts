@@ -51,6 +51,10 @@ function matchesWindowAndDay(schedule: RuleSchedule, dayOfMonth: number, minute:
   );
 }
 
+export function hasMatchingDay({ matchesByDay }: RuleSchedule): boolean {
+  return !matchesByDay || matchesByDay.includes(true);
+}
+
 /** A shift reaches at most the day before and the day after its own. */
 export function isNearMatchingDay({ matchesByDay }: RuleSchedule, dayOfMonth: number): boolean {
   return (

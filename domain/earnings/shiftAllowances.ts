@@ -1,5 +1,5 @@
 /** Turns segmented shifts into one line per rule and rate, with its tax-free share. */
-import { calculateTimeCents, sumBy, toHundredths } from '../model/arithmetic';
+import { roundTimeProductToCents, sumBy, toHundredths } from '../model/arithmetic';
 import { groupBy } from '../model/collections';
 import type { IsoDate } from '../model/dates';
 import { isExemptKind, type ShiftRule } from '../model/rules/shiftRules';
@@ -32,7 +32,7 @@ interface ExemptionContext {
   supplementCents: number;
 }
 
-function isExempt({ rule }: RulePayment): boolean {
+function isExempt({ rule }: Pick<RulePayment, 'rule'>): boolean {
   return !!rule.taxExempt && isExemptKind(rule.kind);
 }
 
@@ -109,10 +109,7 @@ function createAllowanceLine(portions: readonly [Portion, ...Portion[]]): Line {
   if (!exemption) return line;
   const subtractExcess = (field: 'taxExcess' | 'contributionExcess') =>
     line.amountCents -
-    calculateTimeCents(
-      1,
-      sumBy(portions, (portion) => portion.exemption?.[field] ?? 0),
-    );
+    roundTimeProductToCents(sumBy(portions, (portion) => portion.exemption?.[field] ?? 0));
   return {
     ...line,
     baseWageCents: exemption.baseWageCents,
@@ -140,9 +137,9 @@ export function calculateShiftAllowances(
   workedShifts: readonly SegmentedShift[],
   context: ExemptionContext,
 ): Line[] {
-  const taxableLines = createAllowanceLines(
-    listPortions(workedShifts, (payment) => !isExempt(payment)),
-  );
+  const taxableLines = rules.every((rule) => isExempt({ rule }))
+    ? []
+    : createAllowanceLines(listPortions(workedShifts, (payment) => !isExempt(payment)));
   const supplementCents =
     context.supplementCents + sumAmounts(taxableLines.filter(({ kind }) => !isExemptKind(kind)));
   const fullContext = { ...context, supplementCents };

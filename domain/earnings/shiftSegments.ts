@@ -15,6 +15,7 @@ import type { HourlyAmount } from './line';
 import { getPercentHourlyAmount, type PayTerms, toHourlyAmount } from './rates';
 import {
   createRuleSchedule,
+  hasMatchingDay,
   isNearMatchingDay,
   matchesInterval,
   type RuleSchedule,
@@ -54,11 +55,9 @@ function splitAtBoundaries(
   const segments: Segment[] = [];
   for (const { start, end, isBreak } of intervals) {
     let segmentStart = start;
+    let boundaryIndex = boundaries.findIndex((boundary) => boundary > start);
     while (segmentStart < end) {
-      const segmentEnd = Math.min(
-        boundaries.find((boundary) => boundary > segmentStart) ?? end,
-        end,
-      );
+      const segmentEnd = Math.min(boundaries[boundaryIndex++] ?? end, end);
       segments.push({ start: segmentStart, end: segmentEnd, isBreak, payments: [] });
       segmentStart = segmentEnd;
     }
@@ -111,7 +110,9 @@ export function segmentShifts(
   payableDays: readonly PayableDay[],
 ): SegmentedShift[] {
   const boundaries = listBoundaries(rules);
-  const schedules = rules.map((rule) => createRuleSchedule(rule, calendarDays));
+  const schedules = rules
+    .map((rule) => createRuleSchedule(rule, calendarDays))
+    .filter(hasMatchingDay);
   const segmentedShifts: SegmentedShift[] = [];
   for (const { day, payTerms } of payableDays) {
     for (const shift of day.shifts) {

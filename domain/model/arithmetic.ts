@@ -34,9 +34,14 @@ export function truncatePercentCents(baseCents: number, percent: number): number
   return Math.floor((baseCents * Math.round(percent * 1000)) / 100_000);
 }
 
+/** Converts a sum of minutes × micro-euros an hour to cents, rounded half up. */
+export function roundTimeProductToCents(product: number): number {
+  return divideAndRound(product, 60 * MICRO_EUROS_PER_CENT);
+}
+
 /** Returns the pay for `minutes` at `hourlyMicroEuros`, rounded half up. */
 export function calculateTimeCents(minutes: number, hourlyMicroEuros: number): number {
-  return divideAndRound(minutes * hourlyMicroEuros, 60 * MICRO_EUROS_PER_CENT);
+  return roundTimeProductToCents(minutes * hourlyMicroEuros);
 }
 
 export function roundMinutes(exactMinutes: number): number {

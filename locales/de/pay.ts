@@ -43,7 +43,7 @@ export const payTexts = {
       missingTaxTable: 'Für {{year}} gibt es keine Steuerwerte. Gerechnet wird mit {{tableYear}}.',
       fixedTaxYear: 'Du hast das Steuerjahr fest auf {{year}} gestellt.',
       provisionalTaxTable:
-        'Die Lohnsteuer {{tableYear}} ist vorläufig: Der amtliche Rechenplan steht noch aus.',
+        'Die Lohnsteuer {{tableYear}} ist vorläufig. Der amtliche Rechenplan kann sie noch ändern.',
       estimatedMonths:
         'Für die Einmalzahlung ist dein Lohn in unvollständigen Monaten geschätzt ({{months}}).',
       privatePremium:
@@ -227,7 +227,7 @@ export const payTexts = {
     incomplete: 'Ohne vollständigen Plan ist kein Urteil möglich. Unvollständig: {{months}}.',
     firstDifference: 'Erste Abweichung: {{label}}.',
     noCause:
-      'Eine Ursache wurde nicht gefunden. Weitere Zahlen von deiner Lohnabrechnung grenzen sie ein.',
+      'Eine Ursache wurde nicht gefunden. Weitere Zahlen der Lohnabrechnung grenzen sie ein.',
     otherCause: 'Ebenso möglich:',
     markMatches: '✓ Geprüft',
     markDiffers: 'Geprüft, weicht ab',

@@ -220,7 +220,7 @@ export const payTexts: typeof germanTexts = {
     match: 'Every figure entered matches to the cent.',
     incomplete: 'There is no verdict without a complete roster. Incomplete: {{months}}.',
     firstDifference: 'First difference: {{label}}.',
-    noCause: 'No cause was found. More figures from your slip narrow it down.',
+    noCause: 'No cause was found. More figures from the slip narrow it down.',
     otherCause: 'Equally possible:',
     markMatches: '✓ Checked',
     markDiffers: 'Checked, differs',
