@@ -1,7 +1,9 @@
 /** Drives the real navigator and stores, in German, with fake services. */
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-
 import { Profiler } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { App } from '@/app/App';
 import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
 import { dismissToast } from '@/ui/Toast';
@@ -61,6 +63,11 @@ export function press(name, role = 'button') {
 
 export function longPress(name) {
   return sendEvent(screen.getByRole('button', { name }), 'longPress');
+}
+
+export async function swipeMonth(translationX) {
+  fireGestureHandler(getByGestureTestId('monthSwipe'), [{ state: State.END, translationX }]);
+  await waitUntilIdle();
 }
 
 export function select(name) {

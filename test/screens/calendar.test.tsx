@@ -1,6 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildAppointment, FEBRUARY, SALARY } from '@/test/buildProfile';
 import {
@@ -10,13 +8,8 @@ import {
   readStoredProfile,
   restartApp,
   select,
-  waitUntilIdle,
+  swipeMonth,
 } from '@/test/screenActions';
-
-async function swipeMonth(translationX) {
-  fireGestureHandler(getByGestureTestId('monthSwipe'), [{ state: State.END, translationX }]);
-  await waitUntilIdle();
-}
 
 test.each([
   [-120, 'März 2027'],
