@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 function findControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).first();
 }
@@ -19,7 +21,17 @@ export async function openMenuEntry(page, name) {
   await press(page, name);
 }
 
-export function hideDevMenu(page) {
+/** The browser stand-ins hand a shared or printed file over as a download. */
+export async function pressAndReadDownload(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return readFile(await download.path(), 'utf8');
+}
+
+export function getButtonLabel(page, name) {
+  return findControl(page, 'button', name).getAttribute('aria-label');
+}
+
+function hideDevMenu(page) {
   return page.addStyleTag({ content: '[data-testid="devMenu"] { display: none; }' });
 }
 

@@ -7,6 +7,7 @@ import { chromium } from 'playwright-core';
 import serveHandler from 'serve-handler';
 
 const BUILD_DIRECTORY = join(__dirname, '../dev/dist');
+export const OUTPUT_DIRECTORY = join(__dirname, 'output');
 const NOW = new Date('2027-01-07T10:00:00+01:00');
 
 export async function startBrowser() {
@@ -26,9 +27,15 @@ export async function startBrowser() {
       timezoneId: 'Europe/Berlin',
       ...contextOptions,
     });
-    await page.clock.setFixedTime(NOW);
+    await page.clock.install({ time: NOW });
     await page.goto(`http://127.0.0.1:${server.address().port}`);
     return page;
+  }
+
+  async function renderPdf(html, fileName) {
+    const page = await browser.newPage();
+    await page.setContent(html);
+    return page.pdf({ path: join(OUTPUT_DIRECTORY, fileName), preferCSSPageSize: true });
   }
 
   async function stopBrowser() {
@@ -36,5 +43,5 @@ export async function startBrowser() {
     server.close();
   }
 
-  return { openApp, stopBrowser };
+  return { openApp, renderPdf, stopBrowser };
 }
