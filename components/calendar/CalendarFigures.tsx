@@ -26,7 +26,8 @@ function Figure({ value, label, tone, onPress }: FigureProps) {
       style={{
         flexGrow: 1,
         flexShrink: 1,
-        paddingHorizontal: SPACE.gap,
+        paddingLeft: SPACE.gap,
+        paddingRight: SPACE.tiny,
         paddingVertical: 7,
         borderRadius: RADIUS.field,
         backgroundColor: colors.card,

@@ -39,7 +39,13 @@ export function Page({ title, helpTopic, actions, isModal, onBack, ...screenProp
           label={t(isModal ? 'common.close' : 'common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <Text grows role="heading" variant="title" numberOfLines={2} style={{ margin: SPACE.tiny }}>
+        <Text
+          grows
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          style={{ marginLeft: SPACE.tiny, marginVertical: SPACE.tiny }}
+        >
           {title}
         </Text>
         {actions}

@@ -44,7 +44,7 @@ export const payTexts: typeof germanTexts = {
       missingTaxTable: 'There are no tax values for {{year}}. Those of {{tableYear}} are used.',
       fixedTaxYear: 'You have fixed the tax year at {{year}}.',
       provisionalTaxTable:
-        'Wage tax for {{tableYear}} is provisional: the official flow chart is still pending.',
+        'Wage tax for {{tableYear}} is provisional. The official flow chart can still change it.',
       estimatedMonths:
         'For the one-time pay, your pay in incomplete months is estimated ({{months}}).',
       privatePremium:

@@ -34,7 +34,8 @@ export function Tabs<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              flexShrink: 1,
               justifyContent: 'center',
               minHeight: TOUCH_SIZE,
               paddingHorizontal: SPACE.tiny,
