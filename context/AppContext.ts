@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 import type { DataState } from '@/store/dataStore';
 import type { TrialState } from '@/store/trialStore';
 
-export interface AppEnvironment {
+interface AppEnvironment {
   services: Services;
   dataStore: StoreApi<DataState>;
   trialStore: StoreApi<TrialState>;

@@ -9,7 +9,7 @@ const PHASES = ['profile', 'appState', 'removal'] as const;
 export type Write =
   { phase: 'profile' | 'appState'; key: string; text: string } | { phase: 'removal'; key: string };
 
-export interface WriteQueue {
+interface WriteQueue {
   /** Starts writing at once. A newer write replaces a pending one with the same key. */
   enqueue: (writes: readonly Write[]) => void;
   /** Runs what is pending, a failed write included. Resolves false if a write is still failing. */

@@ -44,7 +44,7 @@ const DEFAULT_SHIFT_TYPES = {
   L: { name: 'Lang', start: '07:00', end: '17:45', breaks: [{ start: '12:00', end: '12:45' }] },
 };
 
-export function toMinutes(time) {
+function toMinutes(time) {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
@@ -60,7 +60,7 @@ export function buildTimes({ start, end, breaks = [] }) {
   };
 }
 
-export function buildShiftType(code, { name = code, ...times }) {
+function buildShiftType(code, { name = code, ...times }) {
   return {
     id: code,
     name,
@@ -76,7 +76,7 @@ export function buildAppointment(title, highlight = 'none') {
   return { title, highlight, textColor: '#000000', backgroundColor: '#ffffff' };
 }
 
-export function buildRule({ shiftCodes, window, dayStartTime, ...rule }) {
+function buildRule({ shiftCodes, window, dayStartTime, ...rule }) {
   return {
     id: rule.name,
     ...rule,

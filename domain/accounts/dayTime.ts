@@ -5,7 +5,7 @@ import { type DayEntry, type DayStatus, isWorkedStatus } from '../model/day';
 import type { Shift } from '../model/shift';
 import type { ContractTerms } from '../model/terms';
 
-export interface DayInput {
+interface DayInput {
   date: IsoDate;
   weekday: number;
   entry: DayEntry | undefined;

@@ -4,7 +4,7 @@ import type { IsoMonth } from '../model/dates';
 import { type DayTime, sumDayTimes, type TimeTotals } from './dayTime';
 import type { Timesheet } from './timesheet';
 
-export interface WeekHours {
+interface WeekHours {
   weekNumber: number;
   /** The whole week, including its days in neighboring months. */
   workedMinutes: number;

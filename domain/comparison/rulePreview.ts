@@ -12,7 +12,7 @@ import { calculateMonthDifference } from './payDifference';
 
 const SEARCHED_MONTH_COUNT = 12;
 
-export interface RulePreview {
+interface RulePreview {
   /** The next month in which the rule pays or deducts something. */
   payment?: {
     month: IsoMonth;

@@ -8,7 +8,7 @@ type Exemptions = TaxTable['exemptions'];
 
 export const STATUTORY_NIGHT = { from: 20 * 60, to: 6 * 60 };
 export const SPECIAL_HOLIDAYS = ['05-01', '12-25', '12-26'];
-export const TWO_PM = 14 * 60;
+const TWO_PM = 14 * 60;
 
 /** The times of day at which the limit can change. */
 export const STATUTORY_BOUNDARIES = [0, FOUR_AM, STATUTORY_NIGHT.to, TWO_PM, STATUTORY_NIGHT.from];

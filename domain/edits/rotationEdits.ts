@@ -10,7 +10,7 @@ import {
   WEEKDAYS,
 } from '../model/dates';
 import { type DayEntry, isRostered } from '../model/day';
-import { isEmployedOn, type Profile } from '../model/profile';
+import { isEmployedOn, listStoredDates, type Profile } from '../model/profile';
 import type { Rotation } from '../model/records';
 import { createShift, type ShiftType } from '../model/shift';
 import { updateDays } from './dayEdits';
@@ -24,7 +24,7 @@ const COMMON_PATTERNS = {
   twoWeekly: 'EEEEE--LLLLL--',
   weekdays: 'EEEEE--',
 };
-export type CommonPatternId = keyof typeof COMMON_PATTERNS;
+type CommonPatternId = keyof typeof COMMON_PATTERNS;
 
 const LATE_START = 11 * 60;
 const NIGHT_START = 17 * 60;
@@ -78,7 +78,7 @@ function isReplaceable({ status, shifts = [] }: DayEntry): boolean {
 /** Lists the weekends and holidays inside an absence that was entered before its days were rostered. */
 function listDatesInsideAbsences(timesheet: Timesheet): Set<IsoDate> {
   const { days } = timesheet.profile;
-  const absenceDates = Object.keys(days)
+  const absenceDates = listStoredDates(days)
     .filter((date) => !isRostered(days[date]) && days[date]?.status)
     .sort();
   const gaps = absenceDates.map((startDate, index) => {

@@ -25,16 +25,6 @@ export function removeAt<Item>(items: readonly Item[], removedIndex: number): It
   return items.filter((_, index) => index !== removedIndex);
 }
 
-/** Replaces the item at `replacedIndex`, or appends `item` when the index is undefined. */
-export function upsertAt<Item>(
-  items: readonly Item[],
-  replacedIndex: number | undefined,
-  item: Item,
-): Item[] {
-  if (replacedIndex === undefined) return [...items, item];
-  return items.map((existing, index) => (index === replacedIndex ? item : existing));
-}
-
 export function omitKey<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
   const { [key]: _omitted, ...remaining } = record;
   return remaining;

@@ -8,7 +8,7 @@ export type IsoDate = string;
 /** A calendar month as `YYYY-MM`. */
 export type IsoMonth = string;
 /** Days since 1970-01-01. */
-export type EpochDay = number;
+type EpochDay = number;
 
 export interface DateRange {
   startDate: IsoDate;
@@ -66,7 +66,7 @@ export function toEpochDay(date: IsoDate): EpochDay {
   return milliseconds / MILLISECONDS_PER_DAY;
 }
 
-export function fromEpochDay(epochDay: EpochDay): IsoDate {
+function fromEpochDay(epochDay: EpochDay): IsoDate {
   return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 

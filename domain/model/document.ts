@@ -6,7 +6,7 @@ import { ValidationError } from './validation';
 const APP_MARKER = 'schichtwert';
 const FORMAT_VERSION = 1;
 
-export type DocumentFault = 'notJson' | 'foreign' | 'newerVersion' | 'tooLarge';
+type DocumentFault = 'notJson' | 'foreign' | 'newerVersion' | 'tooLarge';
 
 export class DocumentError extends Error {
   readonly fault: DocumentFault;
@@ -45,7 +45,7 @@ export function serializeDocument(fields: Record<string, unknown>): string {
 }
 
 /** Android cannot read a storage row above about 2 MB. */
-export const MAX_ROW_BYTES = 1_900_000;
+const MAX_ROW_BYTES = 1_900_000;
 /** UTF-8 needs at most this many bytes for one UTF-16 code unit. */
 const MAX_BYTES_PER_CODE_UNIT = 3;
 

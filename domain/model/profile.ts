@@ -49,7 +49,7 @@ function createListSchema<Item extends { id: string }>(itemSchema: z.ZodType<Ite
 export const profileSchema = z.strictObject({
   id: idSchema,
   name: nameSchema,
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   birthDate: z.iso
     .date()
     .regex(/^(19|20)/, 'birthDateOutOfRange')

@@ -17,10 +17,9 @@ import {
 import { STATES } from './terms';
 
 export const ADJUSTMENT_TREATMENTS = ['taxable', 'taxFree', 'afterNet'] as const;
-export const MAX_PATTERN_DAY_COUNT = 20 * 7;
+const MAX_PATTERN_DAY_COUNT = 20 * 7;
 
 export const appointmentTemplateSchema = appointmentSchema.extend({ id: idSchema });
-export type AppointmentTemplate = z.infer<typeof appointmentTemplateSchema>;
 
 export const expenseTemplateSchema = expenseSchema.extend({ id: idSchema });
 

@@ -19,7 +19,7 @@ const breakSchema = z.strictObject({
   end: timeOfDaySchema,
   isPaid: z.boolean().optional(),
 });
-export type Break = z.infer<typeof breakSchema>;
+type Break = z.infer<typeof breakSchema>;
 
 const shiftTimesSchema = z.strictObject({
   start: timeOfDaySchema,

@@ -18,7 +18,7 @@ const LEVY_ADDITION_LIMIT_CENTS = 10_000;
 const LEVY_ADDITION_PERCENT = 2.5;
 const LEVY_ADDITION_ALLOWANCE_CENTS = 1330;
 
-export interface PensionInput {
+interface PensionInput {
   rules: readonly MonthlyRule[];
   /** Total gross less its tax-free part. */
   pensionableCents: number;

@@ -14,7 +14,8 @@ export function describeValidationError({ t }: Locale, { code, date }: Validatio
 /** Names the record at a path such as `profiles.0.days.2027-02-03.status`. */
 function describeRecord({ t }: Locale, path: FieldPath): string {
   const [root, profileIndex, listName, key] = path;
-  if (root !== 'profiles' || typeof profileIndex !== 'number') return t('backup.records.file');
+  if (root !== 'profiles' || typeof profileIndex !== 'number')
+    return `${t('backup.records.file')}, ${path.join('.')}`;
   const profile = t('backup.records.profile', { number: profileIndex + 1 });
   if (listName === 'days' && key !== undefined) {
     const date = dateSchema.safeParse(key);

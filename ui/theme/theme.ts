@@ -76,7 +76,6 @@ export function createColors(hue: Hue, isDark: boolean) {
     backdrop: '#00000080',
   };
 }
-export type Colors = ReturnType<typeof createColors>;
 
 export function createTheme({ hue, isDark, font, textSize }: ThemeOptions) {
   const body = BODY_FONTS[font];
