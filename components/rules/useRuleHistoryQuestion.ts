@@ -1,6 +1,5 @@
 import { useCurrentMonth, usePayroll } from '@/context/selectors';
 import { affectsPastMonths } from '@/domain/edits/ruleEdits';
-
 import { getFirstDate, type IsoDate } from '@/domain/model/dates';
 import type { Rule } from '@/domain/model/rules/rule';
 import { hasRuleEnded } from '@/domain/model/rules/ruleBase';

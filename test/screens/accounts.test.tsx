@@ -1,6 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { FEBRUARY, SALARY } from '@/test/buildProfile';
 import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 /** Each Monday adds two hours: four by 10 February and eight by the end of the month. */
 const SALARIED = { payRates: [SALARY], rotation: { pattern: 'LTTTT--', ...FEBRUARY } };

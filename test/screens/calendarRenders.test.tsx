@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import * as weeks from '@/domain/calendar/weeks';
 import * as dayDescriptions from '@/locales/descriptions/days';
 import { buildAppointment } from '@/test/buildProfile';
@@ -8,7 +10,6 @@ import {
   select,
   waitUntilIdle,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 afterEach(() => jest.restoreAllMocks());
 

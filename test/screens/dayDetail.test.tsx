@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { NIGHT_RULE } from '@/test/buildProfile';
 import {
   fillFields,
@@ -7,7 +9,6 @@ import {
   select,
   sendEvent,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const DATE = '2027-02-02';
 

@@ -1,5 +1,6 @@
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 
 test('a search lists the matching page and leaves out the others', async () => {
   await launchWithProfile();

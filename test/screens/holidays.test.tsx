@@ -1,5 +1,6 @@
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
 
 beforeEach(async () => {
   await launchWithProfile({ profile: { state: 'BY' } });

@@ -1,7 +1,7 @@
-import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
-import { type Layout } from '@/domain/model/layout';
-import { launchWithProfile, openMenuEntry, press, restartApp, select } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
+import { launchWithProfile, openMenuEntry, press, restartApp, select } from '@/test/screenActions';
 
 async function saveOwnLayout() {
   const services = await launchWithProfile({ days: { '2027-02-02': { shifts: ['F'] } } });

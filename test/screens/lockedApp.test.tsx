@@ -1,4 +1,6 @@
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+
 import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
 import { NIGHT_RULE, SALARY } from '@/test/buildProfile';
 import { createFakeServices, createPickedFile } from '@/test/fakeServices';
@@ -11,7 +13,6 @@ import {
   select,
   waitUntilIdle,
 } from '@/test/screenActions';
-import { act, screen } from '@testing-library/react-native';
 
 /** After 31 days it is 13 March. */
 const EARNING_PROFILE = {

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { SALARY } from '@/test/buildProfile';
 import {
   fillFields,
@@ -7,7 +9,6 @@ import {
   readStoredProfile,
   select,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 async function openPaySettings(scenario) {
   const services = await launchWithProfile(scenario);

@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import * as vacation from '@/domain/accounts/vacation';
 import { parseBackup } from '@/formats/backup';
-import { NIGHT_RULE, buildProfile } from '@/test/buildProfile';
+import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
 import {
   launchWithProfile,
   longPress,
@@ -10,7 +12,6 @@ import {
   restartApp,
 } from '@/test/screenActions';
 import { openStore } from '@/test/storeActions';
-import { screen } from '@testing-library/react-native';
 
 afterEach(() => jest.restoreAllMocks());
 

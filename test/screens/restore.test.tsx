@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { INITIAL_APP_STATE } from '@/domain/model/appState';
 import { serializeBackup } from '@/formats/backup';
-import { NIGHT_RULE, buildProfile } from '@/test/buildProfile';
+import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
 import { createPickedFile } from '@/test/fakeServices';
 import { launchWithProfile, openMenuEntry, press, readStoredProfile } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const STORED = { days: { '2027-02-02': { shifts: ['F'] } } };
 const BACKUP_TEXT = serializeBackup({

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   fillFields,
   launchWithProfile,
@@ -6,7 +8,6 @@ import {
   readStoredProfile,
   select,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 async function applyCommonRotation(endText = '31.1.2028') {
   await press('Schichtfolge');

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { NIGHT_RULE, SALARY } from '@/test/buildProfile';
 import {
   fillFields,
@@ -7,7 +9,6 @@ import {
   readStoredProfile,
   select,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const PAST_NIGHT = { '2027-01-12': { shifts: ['N'] } };
 

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { SUNDAY_RULE } from '@/test/buildProfile';
 import {
   fillFields,
@@ -6,7 +8,6 @@ import {
   press,
   readStoredProfile,
 } from '@/test/screenActions';
-import { screen } from '@testing-library/react-native';
 
 const TWO_EARLY_SHIFTS = { '2027-01-29': { shifts: ['F'] }, '2027-02-02': { shifts: ['F'] } };
 

@@ -1,5 +1,6 @@
-import { launchAfterTrial, press, restartApp } from '@/test/screenActions';
 import { screen } from '@testing-library/react-native';
+
+import { launchAfterTrial, press, restartApp } from '@/test/screenActions';
 
 async function requestUnlock(button, outcome) {
   const services = await launchAfterTrial();

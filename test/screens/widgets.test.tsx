@@ -1,4 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { Children } from 'react';
+
 import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
 import { createFakeServices } from '@/test/fakeServices';
 import {
@@ -9,7 +11,6 @@ import {
   waitUntilIdle,
 } from '@/test/screenActions';
 import { createWidgetTaskHandler, createWidgetUpdater } from '@/widgets/androidWidgets';
-import { screen } from '@testing-library/react-native';
 
 jest.mock('react-native-android-widget', () => ({
   ...jest.requireActual('react-native-android-widget'),
