@@ -13,20 +13,30 @@ function createReference({ id, name }: Profile, createId: () => string): Profile
   return { id, name, storageKey: createProfileKey(createId) };
 }
 
+function includesRow(rows: readonly { storageKey: string }[], storageKey: string): boolean {
+  return rows.some((row) => row.storageKey === storageKey);
+}
+
 export function changeSettings(data: Data, changes: Partial<Settings>): Data {
   const settings = { ...data.appState.settings, ...changes };
   parseOrThrow(settingsSchema, settings);
   return { ...data, appState: { ...data.appState, settings } };
 }
 
+/** A new profile also joins the replaced data, so that reverting a restore keeps it. */
 export function addProfile(data: Data, profile: Profile, createId: () => string): Data {
+  const { profiles, replacedData } = data.appState;
+  const reference = createReference(profile, createId);
   const added = {
     ...data,
     profiles: { ...data.profiles, [profile.id]: parseProfile(profile) },
     appState: {
       ...data.appState,
-      profiles: [...data.appState.profiles, createReference(profile, createId)],
-      isUneditedRestore: undefined,
+      profiles: [...profiles, reference],
+      replacedData: replacedData && {
+        ...replacedData,
+        profiles: [...replacedData.profiles, reference],
+      },
     },
   };
   return changeSettings(added, { activeProfileId: profile.id });
@@ -38,7 +48,10 @@ export function replaceProfile(data: Data, profile: Profile): Data {
   const reference = findById(appState.profiles, profile.id);
   if (!previous || !reference) throw new RangeError(`No loaded profile has the id ${profile.id}`);
   validateProfileChange(previous, profile);
-  const changesAppState = profile.name !== reference.name || appState.isUneditedRestore;
+  const editsRestoredRow =
+    appState.isUneditedRestore &&
+    !includesRow(appState.replacedData?.profiles ?? [], reference.storageKey);
+  const changesAppState = profile.name !== reference.name || editsRestoredRow;
   return {
     ...data,
     profiles: { ...data.profiles, [profile.id]: profile },
@@ -46,7 +59,7 @@ export function replaceProfile(data: Data, profile: Profile): Data {
       ? {
           ...appState,
           profiles: upsertById(appState.profiles, { ...reference, name: profile.name }),
-          isUneditedRestore: undefined,
+          ...(editsRestoredRow && { isUneditedRestore: undefined }),
         }
       : appState,
   };
@@ -101,11 +114,14 @@ function switchDataSet(
   const readableReferences = appState.profiles.filter(({ id }) => data.profiles[id]);
   // An unreadable row stays listed until the user deletes it. A new id keeps it apart from its restored copy.
   const unreadableReferences = appState.profiles
-    .filter(({ id }) => !data.profiles[id])
+    .filter(({ id, storageKey }) => !data.profiles[id] && !includesRow(references, storageKey))
     .map((reference) => ({ ...reference, id: createId() }));
   return {
     profiles: loaded.profiles,
-    unreadableRows: [...data.unreadableRows, ...loaded.unreadableRows],
+    unreadableRows: [
+      ...data.unreadableRows.filter(({ storageKey }) => !includesRow(references, storageKey)),
+      ...loaded.unreadableRows,
+    ],
     appState: {
       ...appState,
       profiles: [...references, ...unreadableReferences],

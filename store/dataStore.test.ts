@@ -158,3 +158,27 @@ test('a restore keeps a profile that the backup does not hold', async () => {
 
   expect((await readState()).profiles).toEqual({ anna: ANNA, bert: BERT });
 });
+
+test('a revert keeps a profile that was added after the restore', async () => {
+  const store = await storeProfiles(services, ANNA);
+  await runAndFlush(store, (state) => state.restoreBackup(BACKUP));
+  await runAndFlush(store, (state) => state.addProfile(BERT));
+
+  await runAndFlush(store, (state) => state.revertRestore());
+
+  expect((await readState()).profiles).toEqual({ anna: ANNA, bert: BERT });
+});
+
+test('a revert lists a row only once after it failed to load', async () => {
+  await runAndFlush(await storeProfiles(services, ANNA), (state) => state.restoreBackup(BACKUP));
+  const { rows } = services.storage;
+  const storageKey = findKey('Anna');
+  const row = rows.get(storageKey);
+  rows.delete(storageKey);
+  const store = await openStore(services);
+  rows.set(storageKey, row);
+
+  await runAndFlush(store, (state) => state.revertRestore());
+
+  expect((await readState()).profiles).toEqual({ anna: ANNA });
+});
