@@ -2,7 +2,6 @@ import { listDayShares } from '../earnings/dayEarnings';
 import { listEarnedMonths } from '../earnings/earnings';
 import { type Line, sumAmounts } from '../earnings/line';
 import { setWorkedShifts } from '../edits/dayEdits';
-import { deleteRule } from '../edits/ruleEdits';
 import { changeContractTerms } from '../edits/termEdits';
 import { groupBy } from '../model/collections';
 import { addDays, addMonths, getFirstDate, type IsoDate, type IsoMonth } from '../model/dates';
@@ -91,6 +90,14 @@ function listShiftHypotheses(
   ];
 }
 
+/** The rule stays in the list, so that the slip's figure for it is still compared. */
+function deactivateRule(profile: Profile, ruleId: string): Profile {
+  return {
+    ...profile,
+    rules: profile.rules.map((rule) => (rule.id === ruleId ? { ...rule, months: [] } : rule)),
+  };
+}
+
 function addTaxableAdjustment(profile: Profile, month: IsoMonth, amountCents: number): Profile {
   const entry = profile.months[month];
   const adjustment = { name: 'assumed', amountCents, treatment: 'taxable' } as const;
@@ -114,7 +121,9 @@ function listLineHypotheses(payroll: Payroll, month: IsoMonth, missingCents: num
   return [...groups.values()].filter(canExplain).map(([{ kind, name, ruleId }]) => ({
     cause: { type: 'missingLine', line: { kind, name: ruleId && name } },
     createAssumedProfile: () =>
-      ruleId ? deleteRule(profile, ruleId) : addTaxableAdjustment(profile, month, -missingCents),
+      ruleId
+        ? deactivateRule(profile, ruleId)
+        : addTaxableAdjustment(profile, month, -missingCents),
   }));
 }
 

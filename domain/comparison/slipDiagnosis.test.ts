@@ -168,3 +168,10 @@ test.each([
 ])('a slip calculated with %j has that cause named', (profile, expectedCause) => {
   expect(getVerdict(createSlip({ profile })).causes).toEqual([expectedCause]);
 });
+
+test('a rule whose amount is on the slip is not named as missing', () => {
+  const rules = ['A', 'B'].map((name) => ({ name, kind: 'monthlyAllowance', amountCents: 10000 }));
+  const slip = { ...createSlip({ rules: [rules[0]] }), allowanceCents: { A: 10000 } };
+
+  expect(getVerdict(slip, { rules }).causes).toMatchObject([{ line: { name: 'B' } }]);
+});

@@ -79,13 +79,17 @@ function isReplaceable({ status, shifts = [] }: DayEntry): boolean {
 function listDatesInsideAbsences(timesheet: Timesheet): Set<IsoDate> {
   const { days } = timesheet.profile;
   const absenceDates = listStoredDates(days)
-    .filter((date) => !isRostered(days[date]) && days[date]?.status)
+    .filter(
+      (date) =>
+        !isRostered(days[date]) && days[date]?.status && timesheet.getDayTime(date).isTargetDay,
+    )
     .sort();
   const gaps = absenceDates.map((startDate, index) => {
     const endDate = absenceDates[index + 1] ?? startDate;
-    return endDate <= addDays(startDate, WEEKDAYS.length)
-      ? listDates({ startDate, endDate }).slice(1, -1)
-      : [];
+    const isOneAbsence =
+      days[endDate]?.status === days[startDate]?.status &&
+      endDate <= addDays(startDate, WEEKDAYS.length);
+    return isOneAbsence ? listDates({ startDate, endDate }).slice(1, -1) : [];
   });
   return new Set(
     gaps.filter((gap) => !gap.some((date) => timesheet.getDayTime(date).isTargetDay)).flat(),

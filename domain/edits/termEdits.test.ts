@@ -61,3 +61,20 @@ test('the answer on vacation credit keeps terms that have their own', () => {
     { vacationCreditMethod: 'planned' },
   ]);
 });
+
+test('correcting the hours with an unchanged salary keeps a later raise', () => {
+  const payRates = [SALARY, { ...SALARY, amountCents: 360000, validFrom: '2027-01-01' }];
+  const terms = { ...DEFAULT_CONTRACT_TERMS, weeklyTargetHours: 38.5 };
+
+  expect(saveContractTerms(buildProfile({ payRates }), terms, 0, 348000).payRates).toEqual(
+    payRates,
+  );
+});
+
+test('deleting other weekly hours that did not change the salary keeps the salary', () => {
+  const profile = changeContractTerms(buildProfile({ payRates: [SALARY] }), '2027-02-01', {
+    weeklyTargetHours: 35,
+  });
+
+  expect(replaceContractTerms(profile, [DEFAULT_CONTRACT_TERMS]).payRates).toEqual([SALARY]);
+});

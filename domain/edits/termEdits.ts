@@ -35,7 +35,7 @@ function dependsOnWeeklyHours({ type, monthlyHours }: PayRate): boolean {
 }
 
 /** Scales a salary and explicit monthly hours by the same ratio, which keeps the hourly rate. */
-function scalePayRate(payRate: PayRate, ratio: number): PayRate {
+export function scalePayRate(payRate: PayRate, ratio: number): PayRate {
   return {
     ...payRate,
     amountCents:
@@ -56,15 +56,16 @@ function findRescaledPayRate(
   if (!stored || !dependsOnWeeklyHours(stored) || weeklyHours === storedHours) return undefined;
   if (weeklyHours === 0 || storedHours === 0) return undefined;
 
-  // Taking back a change of the weekly hours also takes back the pay rate that began with it.
-  const { validFrom = FIRST_DATE } = stored;
-  const dayBefore = addDays(validFrom, -1);
-  const earlier = findInForce(payRates, dayBefore);
-  const isTakenBack =
-    getStoredHours(dayBefore) === weeklyHours && getStoredHours(validFrom) !== weeklyHours;
-  return isTakenBack && earlier?.type === stored.type
-    ? earlier
-    : scalePayRate(stored, weeklyHours / storedHours);
+  // Taking back a change of the weekly hours takes back what it did to the pay, if anything.
+  const { validFrom: changeDate = FIRST_DATE } = getInForce(contractTerms, date);
+  const dayBefore = addDays(changeDate, -1);
+  const rateBefore = findInForce(payRates, dayBefore);
+  if (getStoredHours(dayBefore) === weeklyHours && rateBefore?.type === stored.type) {
+    const rateAtChange = findInForce(payRates, changeDate);
+    if (hasSameAmounts(rateBefore, rateAtChange)) return stored;
+    if (stored === rateAtChange) return rateBefore;
+  }
+  return scalePayRate(stored, weeklyHours / storedHours);
 }
 
 function hasSameAmounts(left: PayRate, right: PayRate | undefined): boolean {
@@ -108,11 +109,18 @@ export function saveContractTerms(
   );
   const suggested = suggestPayRate(profile, terms);
   if (!suggested || salaryCents === undefined) return saved;
-  const otherRates = saved.payRates.filter(({ validFrom }) => validFrom !== suggested.validFrom);
-  return {
-    ...saved,
-    payRates: saveHistoryEntry(otherRates, { ...suggested, amountCents: salaryCents }),
-  };
+
+  // Later raises under these terms change in the same proportion as the entered salary.
+  const getStoredCents = ({ validFrom = FIRST_DATE }: PayRate) =>
+    findInForce(profile.payRates, validFrom)?.amountCents || 1;
+  const payRates = changeHistoryFrom(saved.payRates, suggested.validFrom, (payRate) => {
+    if (getInForce(saved.contractTerms, payRate.validFrom ?? FIRST_DATE) !== terms) return payRate;
+    const raiseRatio = getStoredCents(payRate) / getStoredCents(suggested);
+    return payRate.type === 'monthly'
+      ? { ...payRate, amountCents: Math.round(salaryCents * raiseRatio) }
+      : payRate;
+  });
+  return { ...saved, payRates };
 }
 
 /** Stores the choice wherever none is made, unless that would change a vacation in a month before `date`'s. */

@@ -1,4 +1,6 @@
+import { saveContractTerms } from '@/domain/edits/termEdits';
 import { parseProfile } from '@/domain/model/profileValidation';
+import { DEFAULT_CONTRACT_TERMS } from '@/domain/model/terms';
 import { createPayroll } from '@/domain/statement/payroll';
 import { buildProfile, NIGHT_RULE, SALARY } from '@/test/buildProfile';
 import { createFakeServices } from '@/test/fakeServices';
@@ -26,13 +28,14 @@ const TVOED = {
   pension: 'none',
 };
 
+const OPTIONS = {
+  today: '2027-01-07',
+  createId: createFakeServices().createId,
+  getRuleName: String,
+};
+
 function applyAnswers(answers, scenario = { days: DECEMBER_DAYS }, startDate = undefined) {
-  const options = {
-    startDate,
-    today: '2027-01-07',
-    createId: createFakeServices().createId,
-    getRuleName: String,
-  };
+  const options = { ...OPTIONS, startDate };
   return createPayroll(
     parseProfile(applyPreset(buildProfile(scenario), buildPreset(answers), options)),
   );
@@ -163,4 +166,14 @@ test("a preset ends the earlier agreement's allowance base and delay", () => {
   expect(getCentsByRule(applyAnswers({ presetId: 'noAgreement' }, scenario))).toEqual({
     night: 6500,
   });
+});
+
+test('a preset keeps planned part time with its salary', () => {
+  const halfTime = { ...DEFAULT_CONTRACT_TERMS, weeklyTargetHours: 20, validFrom: '2027-07-01' };
+  const profile = saveContractTerms(buildProfile({ payRates: [SALARY] }), halfTime);
+
+  const { contractTerms, payRates } = applyPreset(profile, buildPreset(TVOED), OPTIONS);
+
+  expect(contractTerms).toMatchObject([{ weeklyTargetHours: 38.5 }, { weeklyTargetHours: 20 }]);
+  expect(payRates[1]).toMatchObject({ amountCents: 174000, monthlyHours: 86.96 });
 });

@@ -1,7 +1,7 @@
 import { deleteRule, startRuleFrom } from '../edits/ruleEdits';
-import { changeContractTerms } from '../edits/termEdits';
-import type { IsoDate } from '../model/dates';
-import { changeHistoryFrom, findInForce } from '../model/history';
+import { scalePayRate } from '../edits/termEdits';
+import { FIRST_DATE, type IsoDate } from '../model/dates';
+import { changeHistoryFrom, findInForce, getInForce } from '../model/history';
 import type { Profile } from '../model/profile';
 import type { Rule, RuleKind } from '../model/rules/rule';
 import type { TimeWindow } from '../model/rules/shiftRules';
@@ -75,38 +75,54 @@ export function createPresetRules(
   );
 }
 
+/** The entered weekly hours replace those in force. Terms with other hours keep theirs. */
+function applyTerms(
+  { contractTerms }: Profile,
+  preset: Preset,
+  { startDate, today }: ApplyOptions,
+): ContractTerms[] {
+  const replacedHours = getInForce(contractTerms, startDate ?? today).weeklyTargetHours;
+  return changeHistoryFrom(contractTerms, startDate, (terms) => {
+    const { weeklyTargetHours } = terms;
+    const keepsHours = weeklyTargetHours !== replacedHours;
+    return {
+      ...terms,
+      ...DEFAULT_PAY_METHODS,
+      ...preset.terms,
+      ...(keepsHours && { weeklyTargetHours }),
+    };
+  });
+}
+
 /** The entered wage replaces the one in force. The others take only the preset's way of calculating. */
 function applyPayRate(
-  { payRates }: Profile,
-  { payRate }: Preset,
+  { payRates, contractTerms }: Profile,
+  { payRate, terms }: Preset,
   { startDate, today }: ApplyOptions,
 ): PayRate[] {
   if (payRates.length === 0) return payRate ? [payRate] : [];
   const replacedRate = findInForce(payRates, startDate ?? today) ?? payRates[0];
   return changeHistoryFrom(payRates, startDate, ({ validFrom, type, amountCents }) => {
-    if (!payRate) return { validFrom, type, amountCents };
+    if (!payRate || !terms?.weeklyTargetHours) return { validFrom, type, amountCents };
+    const { weeklyTargetHours } = getInForce(contractTerms, validFrom ?? FIRST_DATE);
+    const scaledRate = scalePayRate(payRate, weeklyTargetHours / terms.weeklyTargetHours || 1);
     const keepsAmount = type === payRate.type && amountCents !== replacedRate?.amountCents;
-    return { ...payRate, validFrom, ...(keepsAmount && { amountCents }) };
+    return { ...scaledRate, validFrom, ...(keepsAmount && { amountCents }) };
   });
 }
 
 /** The settings of an earlier agreement end together with its rules. */
 export function applyPreset(profile: Profile, preset: Preset, options: ApplyOptions): Profile {
-  const { startDate } = options;
   const replacedRules = listReplacedRules(profile, options.getRuleName);
   const replacesAgreement = replacedRules.length > 0;
   const { rules } = replacedRules.reduce(
-    (current, { id }) => deleteRule(current, id, startDate),
+    (current, { id }) => deleteRule(current, id, options.startDate),
     profile,
   );
-  return {
-    ...(preset.terms || replacesAgreement
-      ? changeContractTerms(profile, startDate, { ...DEFAULT_PAY_METHODS, ...preset.terms })
-      : profile),
-    payRates:
-      preset.payRate || replacesAgreement
-        ? applyPayRate(profile, preset, options)
-        : profile.payRates,
-    rules: [...rules, ...createPresetRules(preset, options)],
-  };
+  const applied = { ...profile, rules: [...rules, ...createPresetRules(preset, options)] };
+  if (preset.terms || replacesAgreement)
+    applied.contractTerms = applyTerms(profile, preset, options);
+  if (preset.payRate || replacesAgreement)
+    applied.payRates = applyPayRate(applied, preset, options);
+  return applied;
 }
