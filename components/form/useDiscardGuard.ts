@@ -5,20 +5,24 @@ import { useAppNavigation } from '@/context/navigation';
 import { useLocale } from '@/locales/LocaleContext';
 import { useAskQuestion } from '@/ui/Dialog';
 
-/** Asks before unsaved edits are dropped. Returns a function that leaves the screen without asking. */
-export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+/** Returns a function that resolves true when the user agrees to drop unsaved edits. */
+export function useConfirmDiscard(): () => Promise<boolean | undefined> {
   const { t } = useLocale();
-  const navigation = useAppNavigation();
   const askQuestion = useAskQuestion();
-  const isLeavingAllowed = useRef(false);
-
-  const confirmDiscard = () =>
+  return () =>
     askQuestion({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       answers: [{ label: t('common.discard'), value: true, isDestructive: true }],
       cancelLabel: t('common.keepEditing'),
     });
+}
+
+/** Asks before unsaved edits are dropped. Returns a function that leaves the screen without asking. */
+export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+  const navigation = useAppNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, ({ data }) => {
     if (isLeavingAllowed.current) navigation.dispatch(data.action);

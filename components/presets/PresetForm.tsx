@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -16,9 +17,11 @@ import {
   suggestPresetAnswers,
 } from '@/domain/presets/presetAnswers';
 import { useLocale } from '@/locales/LocaleContext';
+import { useBackButton } from '@/ui/Sheet/useBackButton';
 
 import { DateField } from '../form/DateField';
 import { SubmitButton } from '../form/SubmitButton';
+import { useConfirmDiscard, useDiscardGuard } from '../form/useDiscardGuard';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { Page } from '../page/Page';
 import { PresetFields } from './PresetFields';
@@ -30,7 +33,8 @@ interface Props {
   presetId: PresetId;
   /** A stored profile, or the draft of the first run. */
   profile: Profile;
-  onApply: (profile: Profile) => void;
+  /** `closeScreen` leaves the screen without the question on unsaved edits. */
+  onApply: (profile: Profile, closeScreen: () => void) => void;
   onBack: () => void;
 }
 
@@ -50,6 +54,15 @@ export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
     startDate: hasPastMonths ? getFirstDate(currentMonth) : undefined,
   });
 
+  const { isDirty } = form.formState;
+  const closeScreen = useDiscardGuard(isDirty);
+  const confirmDiscard = useConfirmDiscard();
+  useBackButton(useIsFocused() ? () => void leaveForm() : undefined);
+
+  async function leaveForm() {
+    if (!isDirty || (await confirmDiscard())) onBack();
+  }
+
   function applyAnswers(answers: z.infer<typeof formSchema>) {
     onApply(
       applyPreset(profile, buildPreset(answers), {
@@ -58,6 +71,7 @@ export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
         createId,
         getRuleName,
       }),
+      closeScreen,
     );
   }
 
@@ -66,7 +80,7 @@ export function PresetForm({ presetId, profile, onApply, onBack }: Props) {
       <Page
         title={t(`presets.names.${presetId}`)}
         helpTopic="presets"
-        onBack={onBack}
+        onBack={() => void leaveForm()}
         footer={<SubmitButton form={form} label={t('presets.apply')} onSubmit={applyAnswers} />}
       >
         <PresetFields presetId={presetId} />

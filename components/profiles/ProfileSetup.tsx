@@ -40,8 +40,7 @@ export function ProfileSetup() {
   });
   const step = SETUP_STEPS[stepIndex];
   const stepKey = step?.key ?? 'preset';
-  const openPreviousStep =
-    stepIndex > 0 ? () => (draft ? setDraft(undefined) : setStepIndex(stepIndex - 1)) : undefined;
+  const openPreviousStep = stepIndex > 0 && !draft ? () => setStepIndex(stepIndex - 1) : undefined;
   useDiscardGuard(form.formState.isDirty);
   useBackButton(useIsFocused() ? openPreviousStep : undefined);
 
@@ -68,7 +67,13 @@ export function ProfileSetup() {
   }
 
   if (draft)
-    return <PresetForm {...draft} onApply={addProfile} onBack={() => setDraft(undefined)} />;
+    return (
+      <PresetForm
+        {...draft}
+        onApply={(profile) => addProfile(profile)}
+        onBack={() => setDraft(undefined)}
+      />
+    );
   return (
     <FormProvider {...form}>
       <Page

@@ -26,6 +26,7 @@ function PersonStep() {
     if (hasWage) return;
     setFieldValues({
       type: kind === 'civilServant' || kind === 'trainee' ? 'monthly' : 'hourly',
+      workdays: DEFAULT_CONTRACT_TERMS.workdays,
       weeklyTargetHours: kind === 'minijob' ? 0 : DEFAULT_CONTRACT_TERMS.weeklyTargetHours,
     });
   }

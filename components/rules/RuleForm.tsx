@@ -15,6 +15,7 @@ import { useSchemaForm } from '../form/useSchemaForm';
 import { useProfileEdits } from '../page/useProfileEdits';
 import { ValidityFields } from './fields/sharedFields';
 import { RULE_FORMS } from './ruleForms';
+import { ruleFormSchema } from './ruleFormSchema';
 import { RulePreviewCard } from './RulePreviewCard';
 import { useRuleHistoryQuestion } from './useRuleHistoryQuestion';
 
@@ -35,7 +36,7 @@ export function RuleForm({ kind, ruleId }: { kind: RuleKind; ruleId?: string }) 
   const { Fields, Options, helpTopic, defaults } = RULE_FORMS[kind];
   const stored = findById(rules, ruleId);
   const title = t(`statement.kinds.${kind}`);
-  const schema = ruleSchema.superRefine((rule, context) => {
+  const schema = ruleFormSchema.superRefine((rule, context) => {
     if (isShiftRule(rule) && missesOwnShiftTypes(rule, shiftTypes))
       addIssue(context, 'windowMissesShifts', ['shiftTypeIds']);
   });

@@ -4,7 +4,7 @@ import { usePayroll, useToday } from '@/context/selectors';
 import { attachShiftTypes } from '@/domain/calendar/monthGrid';
 import { previewRule } from '@/domain/comparison/rulePreview';
 import { sumAmounts, sumAmountsOfRule } from '@/domain/earnings/line';
-import { type Rule, ruleSchema } from '@/domain/model/rules/rule';
+import type { Rule } from '@/domain/model/rules/rule';
 import { describeShifts } from '@/locales/descriptions/days';
 import { describeRule } from '@/locales/descriptions/rules';
 import { useLocale } from '@/locales/LocaleContext';
@@ -16,6 +16,7 @@ import { ValueRow } from '@/ui/ValueRow';
 import { ShiftTimeline } from '../day/ShiftTimeline';
 import { useValidValues } from '../form/useSchemaForm';
 import { useCanShowPay } from '../trial/PayGate';
+import { ruleFormSchema } from './ruleFormSchema';
 
 function PayPreview({ rule }: { rule: Rule }) {
   const { t, formatCents, formatMonth } = useLocale();
@@ -68,7 +69,7 @@ export function RulePreviewCard() {
   const locale = useLocale();
   const { shiftTypes } = usePayroll().profile;
   const canShowPay = useCanShowPay();
-  const rule = useValidValues(ruleSchema);
+  const rule = useValidValues(ruleFormSchema);
   return (
     <Card surface="card">
       <Text variant="section" tone="accent">

@@ -183,3 +183,34 @@ test('a preset creates its rules', async () => {
     { name: 'Nachtzuschlag', percent: 25 },
   ]);
 });
+
+test('a day that is typed but not yet added is saved with the rule', async () => {
+  const services = await openNewRule('Schicht', 'Feiertagszuschlag');
+  await press('Weitere Optionen');
+
+  await fillFields({ 'Anderer Tag': '31.10.' });
+
+  expect(await saveRuleForm(services)).toMatchObject({ dates: ['10-31'] });
+});
+
+test('an added day becomes a selected option', async () => {
+  await openNewRule('Schicht', 'Feiertagszuschlag');
+  await press('Weitere Optionen');
+  await fillFields({ 'Anderer Tag': '31.10.' });
+
+  await press('Tag hinzufügen');
+
+  expect(screen.getByRole('checkbox', { name: '31.10.' })).toBeChecked();
+});
+
+test('leaving a preset with typed answers asks first', async () => {
+  await launchWithProfile();
+  await openMenuEntry('Regeln');
+  await press('Tarif wählen');
+  await press(/^TVöD/);
+  await fillFields({ 'Dein Tabellenentgelt': '4000' });
+
+  await press('Zurück');
+
+  expect(screen.getByText('Änderungen verwerfen?')).toBeOnTheScreen();
+});

@@ -4,22 +4,21 @@ import { Page } from '@/components/page/Page';
 import { useProfileEdits } from '@/components/page/useProfileEdits';
 import { PresetForm } from '@/components/presets/PresetForm';
 import { PresetList } from '@/components/presets/PresetList';
-import type { ScreenProps } from '@/context/navigation';
 import { useProfile } from '@/context/selectors';
 import type { Profile } from '@/domain/model/profile';
 import type { PresetId } from '@/domain/presets/presetAnswers';
 import { useLocale } from '@/locales/LocaleContext';
 import { Text } from '@/ui/Text';
 
-export function PresetsScreen({ navigation }: ScreenProps<'Presets'>) {
+export function PresetsScreen() {
   const { t } = useLocale();
   const profile = useProfile();
   const { editProfile } = useProfileEdits();
   const [presetId, setPresetId] = useState<PresetId>();
 
-  function saveProfile(edited: Profile) {
+  function saveProfile(edited: Profile, closeScreen: () => void) {
     editProfile(() => edited, t('presets.applied'));
-    navigation.goBack();
+    closeScreen();
   }
 
   if (presetId)
