@@ -44,6 +44,8 @@ export function Page({ title, helpTopic, actions, isModal, onBack, ...screenProp
           role="heading"
           variant="title"
           numberOfLines={2}
+          // The title is already large, and a long German word would break at full scale.
+          maxFontSizeMultiplier={1.2}
           style={{ marginLeft: SPACE.tiny, marginVertical: SPACE.tiny }}
         >
           {title}

@@ -49,7 +49,7 @@ export function YearStatements({ year }: { year: number }) {
   const { t, formatCents } = useLocale();
   const statements = listMonthsInYear(year).map(usePayroll().getStatement);
   const renderTotal = (label: string, getCents: (statement: Statement) => number) => (
-    <InsightCard label={label} value={formatCents(sumBy(statements, getCents))} minWidth={165} />
+    <InsightCard label={label} value={formatCents(sumBy(statements, getCents))} minWidth={160} />
   );
   return (
     <>

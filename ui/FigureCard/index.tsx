@@ -37,7 +37,10 @@ export function FigureCard({ title, note, figures, columnCount, onPress }: Props
         </Row>
         <Row wraps gap={0} style={{ rowGap: 6, marginRight: -SPACE.inset }}>
           {figures.map(({ label, value, tone }) => (
-            <View key={label} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+            <View
+              key={label}
+              style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: 2 }}
+            >
               <Text fitsLine variant="micro" tone="accent">
                 {label}
               </Text>

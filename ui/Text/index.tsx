@@ -37,7 +37,7 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[tone], textAlign: align },
-        grows && { flex: 1 },
+        grows && { flex: 1, minWidth: 0 },
         // iOS shrinks the font to its minimum when rounding leaves the box below a fixed line height.
         fitsLine && { lineHeight: undefined },
         style,
