@@ -38,6 +38,7 @@ export function Tabs<Value extends string>({
               flexShrink: 1,
               justifyContent: 'center',
               minHeight: TOUCH_SIZE,
+              minWidth: TOUCH_SIZE,
               paddingHorizontal: SPACE.tiny,
               borderRadius: RADIUS.pill,
               backgroundColor: isSelected ? colors.accent : undefined,
