@@ -8,11 +8,6 @@ import { Caption, Text } from '@/ui/Text';
 export function PayoutCard({ statement }: { statement: Statement }) {
   const { t, formatCents, formatSignedCents } = useLocale();
   const { payoutCents, netCents, taxCents, contributionCents, totalGrossCents } = statement;
-  const createPart = (label: string, cents: number) => ({
-    label,
-    value: cents,
-    text: formatCents(cents),
-  });
   return (
     <Card surface="card">
       <Stack accessible gap={0}>
@@ -31,10 +26,11 @@ export function PayoutCard({ statement }: { statement: Statement }) {
       </Stack>
       {totalGrossCents > 0 && (
         <SplitBar
+          formatValue={formatCents}
           parts={[
-            { ...createPart(t('statement.net'), netCents), color: 'accent' },
-            { ...createPart(t('statement.taxes'), taxCents), color: 'text' },
-            { ...createPart(t('statement.contributions'), contributionCents), color: 'outline' },
+            { label: t('statement.net'), value: netCents, color: 'accent' },
+            { label: t('statement.taxes'), value: taxCents, color: 'text' },
+            { label: t('statement.contributions'), value: contributionCents, color: 'outline' },
           ]}
         />
       )}

@@ -49,11 +49,6 @@ function ExpiryNotice({ vacation }: { vacation: VacationYear }) {
 export function VacationSummary({ vacation }: { vacation: VacationYear }) {
   const { t, formatNumber } = useLocale();
   const { remainingDayCount, expiringDayCount, isCarryOverExpired } = vacation;
-  const createPart = (label: string, dayCount: number) => ({
-    label,
-    value: dayCount,
-    text: formatNumber(dayCount),
-  });
   return (
     <>
       <Card surface="card">
@@ -69,10 +64,11 @@ export function VacationSummary({ vacation }: { vacation: VacationYear }) {
           </Text>
         </Stack>
         <SplitBar
+          formatValue={formatNumber}
           parts={[
-            { ...createPart(t('vacation.taken'), vacation.takenDayCount), color: 'text' },
-            { ...createPart(t('vacation.planned'), vacation.plannedDayCount), color: 'outline' },
-            { ...createPart(t('vacation.unplanned'), remainingDayCount), color: 'accent' },
+            { label: t('vacation.taken'), value: vacation.takenDayCount, color: 'text' },
+            { label: t('vacation.planned'), value: vacation.plannedDayCount, color: 'outline' },
+            { label: t('vacation.unplanned'), value: remainingDayCount, color: 'accent' },
           ]}
         />
       </Card>

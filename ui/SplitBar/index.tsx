@@ -8,12 +8,16 @@ import { useTheme } from '../theme/ThemeProvider';
 interface Part {
   label: string;
   value: number;
-  text: string;
   color: 'accent' | 'text' | 'outline';
 }
 
+interface Props {
+  parts: Part[];
+  formatValue: (value: number) => string;
+}
+
 /** One bar that splits a whole into its parts, with a legend in the same order. */
-export function SplitBar({ parts }: { parts: Part[] }) {
+export function SplitBar({ parts, formatValue }: Props) {
   const { colors } = useTheme();
   return (
     <Stack gap={0}>
@@ -33,7 +37,7 @@ export function SplitBar({ parts }: { parts: Part[] }) {
             />
           ))}
       </Row>
-      {parts.map(({ label, text, color }) => (
+      {parts.map(({ label, value, color }) => (
         <Row key={label} accessible gap={8}>
           <View
             style={{
@@ -46,7 +50,7 @@ export function SplitBar({ parts }: { parts: Part[] }) {
           <Text grows variant="caption">
             {label}
           </Text>
-          <Text variant="amount">{text}</Text>
+          <Text variant="amount">{formatValue(value)}</Text>
         </Row>
       ))}
     </Stack>
