@@ -4,12 +4,12 @@ function findControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
-export function press(page, name, role = 'button') {
+export function pressControl(page, name, role = 'button') {
   return findControl(page, role, name).click();
 }
 
-export function select(page, name) {
-  return press(page, name, 'radio');
+export function selectOption(page, name) {
+  return pressControl(page, name, 'radio');
 }
 
 export function fillField(page, label, text) {
@@ -17,13 +17,13 @@ export function fillField(page, label, text) {
 }
 
 export async function openMenuEntry(page, name) {
-  await press(page, 'Menü öffnen');
-  await press(page, name);
+  await pressControl(page, 'Menü öffnen');
+  await pressControl(page, name);
 }
 
 /** The browser stand-ins hand a shared or printed file over as a download. */
 export async function pressAndReadDownload(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, name)]);
   return readFile(await download.path(), 'utf8');
 }
 
@@ -36,7 +36,7 @@ function hideDevMenu(page) {
 }
 
 export async function loadDemoProfile(page, name) {
-  await press(page, 'DEV');
-  await press(page, `Demo: ${name}`);
+  await pressControl(page, 'DEV');
+  await pressControl(page, `Demo: ${name}`);
   await hideDevMenu(page);
 }

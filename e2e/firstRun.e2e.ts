@@ -2,9 +2,9 @@ import {
   fillField,
   getButtonLabel,
   openMenuEntry,
-  press,
   pressAndReadDownload,
-  select,
+  pressControl,
+  selectOption,
 } from './actions';
 import { startBrowser } from './browser';
 
@@ -18,26 +18,26 @@ afterAll(() => browser.stopBrowser());
 
 /** Sets up 20 € an hour, a night allowance of 25 % and FFSSNN-- from 1 January 2027. */
 async function completeFirstRun(page) {
-  await press(page, 'Neues Profil');
+  await pressControl(page, 'Neues Profil');
   await fillField(page, 'Name', 'Test');
-  await press(page, 'Bundesland wählen');
-  await select(page, 'Bayern');
+  await pressControl(page, 'Bundesland wählen');
+  await selectOption(page, 'Bayern');
   for (const heading of ['Steuer', 'Versicherung', 'Vertrag']) {
-    await press(page, 'Weiter');
+    await pressControl(page, 'Weiter');
     await page.getByRole('heading', { name: heading }).waitFor();
   }
   await fillField(page, 'Brutto je Stunde', '20');
-  await press(page, 'Weiter');
-  await press(page, 'Später einrichten');
-  await press(page, 'Früh, Spät und Nacht anlegen');
-  await press(page, 'Schichtfolge');
-  await select(page, 'F F S S N N – –');
-  await press(page, 'In den Kalender eintragen');
+  await pressControl(page, 'Weiter');
+  await pressControl(page, 'Später einrichten');
+  await pressControl(page, 'Früh, Spät und Nacht anlegen');
+  await pressControl(page, 'Schichtfolge');
+  await selectOption(page, 'F F S S N N – –');
+  await pressControl(page, 'In den Kalender eintragen');
   await openMenuEntry(page, 'Regeln');
-  await press(page, 'Neue Regel');
-  await press(page, 'Nachtzuschlag');
-  await press(page, 'Speichern');
-  await press(page, 'Zurück');
+  await pressControl(page, 'Neue Regel');
+  await pressControl(page, 'Nachtzuschlag');
+  await pressControl(page, 'Speichern');
+  await pressControl(page, 'Zurück');
 }
 
 test('the first run leads to a payout that survives a reload', async () => {
@@ -59,9 +59,9 @@ test('a backup file restores the payout in an empty installation', async () => {
     chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer }),
   );
 
-  await press(page, 'Sicherung einspielen');
-  await press(page, 'Aus Datei wiederherstellen');
-  await press(page, 'Wiederherstellen');
+  await pressControl(page, 'Sicherung einspielen');
+  await pressControl(page, 'Aus Datei wiederherstellen');
+  await pressControl(page, 'Wiederherstellen');
 
   expect(await getButtonLabel(page, /Auszahlung$/)).toBe('2.680,62\u00a0€ Auszahlung');
 });

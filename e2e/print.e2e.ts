@@ -3,7 +3,13 @@ import { renderMonthPage } from '@/formats/monthPage';
 import { createLocale } from '@/locales/locale';
 import { buildAppointment, buildPayroll } from '@/test/buildProfile';
 
-import { fillField, loadDemoProfile, openMenuEntry, press, pressAndReadDownload } from './actions';
+import {
+  fillField,
+  loadDemoProfile,
+  openMenuEntry,
+  pressAndReadDownload,
+  pressControl,
+} from './actions';
 import { startBrowser } from './browser';
 
 let browser;
@@ -50,7 +56,7 @@ test.each([
   ['Lohn', 'pay.pdf'],
 ])('the report "%s" prints on one page', async (tab, fileName) => {
   const page = await openDemoScreen('Berichte');
-  await press(page, tab, 'tab');
+  await pressControl(page, tab, 'tab');
 
   const html = await pressAndReadDownload(page, 'PDF');
 
@@ -59,7 +65,7 @@ test.each([
 
 test('a slip check prints on one page', async () => {
   const page = await openDemoScreen('Abrechnung');
-  await press(page, 'Lohnzettel prüfen');
+  await pressControl(page, 'Lohnzettel prüfen');
   await fillField(page, 'Gesamtbrutto', '4900');
   await fillField(page, 'Netto', '3200');
 

@@ -1,7 +1,7 @@
 /** Opens the screens that the README shows, and writes their pictures to `e2e/output/`. */
 import { join } from 'node:path';
 
-import { loadDemoProfile, openMenuEntry, press } from './actions';
+import { loadDemoProfile, openMenuEntry, pressControl } from './actions';
 import { OUTPUT_DIRECTORY, startBrowser } from './browser';
 
 const TRANSITION_MILLISECONDS = 1000;
@@ -15,7 +15,7 @@ afterAll(() => browser.stopBrowser());
 
 async function openLastYearOfTimeAccount(page) {
   await openMenuEntry(page, 'Zeitkonto');
-  await press(page, 'Voriges Jahr');
+  await pressControl(page, 'Voriges Jahr');
 }
 
 test.each([

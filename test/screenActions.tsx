@@ -57,11 +57,11 @@ export async function sendEvent(element, eventName, ...parameters) {
   await waitUntilIdle();
 }
 
-export function press(name, role = 'button') {
+export function pressControl(name, role = 'button') {
   return sendEvent(screen.getByRole(role, { name }), 'press');
 }
 
-export function longPress(name) {
+export function longPressButton(name) {
   return sendEvent(screen.getByRole('button', { name }), 'longPress');
 }
 
@@ -70,8 +70,8 @@ export async function swipeMonth(translationX) {
   await waitUntilIdle();
 }
 
-export function select(name) {
-  return press(name, 'radio');
+export function selectOption(name) {
+  return pressControl(name, 'radio');
 }
 
 export async function fillFields(textsByLabel) {
@@ -80,7 +80,7 @@ export async function fillFields(textsByLabel) {
 }
 
 export async function openMenuEntry(name) {
-  await press('Menü öffnen');
+  await pressControl('Menü öffnen');
   // The drawer shows its content through animated props, which do not reach the tree under Jest.
   const options = { includeHiddenElements: true };
   await sendEvent(

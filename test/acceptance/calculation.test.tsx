@@ -3,24 +3,24 @@ import { screen } from '@testing-library/react-native';
 import {
   fillFields,
   launchWithProfile,
-  longPress,
+  longPressButton,
   openMenuEntry,
-  press,
-  select,
+  pressControl,
+  selectOption,
 } from '@/test/screenActions';
 
 const ONE_WEEK = { pattern: 'TTTTT', startDate: '2027-02-08', endDate: '2027-02-12' };
 
 async function openNewNightRule() {
   await openMenuEntry('Regeln');
-  await press('Neue Regel');
-  await press('Nachtzuschlag');
+  await pressControl('Neue Regel');
+  await pressControl('Nachtzuschlag');
   await fillFields({ Zuschlag: '25', Von: '22', Bis: '6' });
 }
 
 async function saveRuleAndOpenCalculation() {
-  await press('Speichern');
-  await press('Zurück');
+  await pressControl('Speichern');
+  await pressControl('Zurück');
   await openMenuEntry('Abrechnung');
 }
 
@@ -33,9 +33,9 @@ test('acceptance 3: a night rule of 25 % at 20 € an hour pays 40.00 € for a 
   await openNewNightRule();
   await saveRuleAndOpenCalculation();
 
-  await press('Lohn eintragen');
+  await pressControl('Lohn eintragen');
   await fillFields({ 'Brutto je Stunde': '20' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(
     screen.getByLabelText('Nachtzuschlag 25 %, 8:00 h × 5,00 € · steuerfrei, 40,00 €'),
@@ -55,8 +55,8 @@ test('acceptance 3: an unpaid 30-minute break lowers the night allowance to 37.5
 test('acceptance 3: a night rule that includes breaks pays 40.00 € despite the break', async () => {
   await launchWithProfile({ days: { '2027-02-02': { shifts: ['N'] } } });
   await openNewNightRule();
-  await press('Weitere Optionen');
-  await press('Auch für unbezahlte Pausen', 'switch');
+  await pressControl('Weitere Optionen');
+  await pressControl('Auch für unbezahlte Pausen', 'switch');
   await saveRuleAndOpenCalculation();
 
   expect(
@@ -66,9 +66,9 @@ test('acceptance 3: a night rule that includes breaks pays 40.00 € despite the
 
 test('acceptance 4: five 8 h shifts list their calendar week with 40 h', async () => {
   await launchWithProfile();
-  await select('Tag');
+  await selectOption('Tag');
   for (const dayOfMonth of [8, 9, 10, 11, 12])
-    await longPress(new RegExp(`, ${dayOfMonth}\\. Februar`));
+    await longPressButton(new RegExp(`, ${dayOfMonth}\\. Februar`));
 
   await openMenuEntry('Abrechnung');
 
@@ -86,7 +86,7 @@ test('acceptance 5: 40 h in one week against a target of 38 h raise the time acc
 test('acceptance 6: a slip net that is 50 € lower shows a difference of −50 €', async () => {
   await launchWithProfile({ rotation: ONE_WEEK });
   await openMenuEntry('Abrechnung');
-  await press('Lohnzettel prüfen');
+  await pressControl('Lohnzettel prüfen');
 
   await fillFields({ Gesamtbrutto: '800', Netto: '573,60' });
 

@@ -7,22 +7,22 @@ import {
   launchApp,
   launchWithProfile,
   openMenuEntry,
-  press,
-  select,
+  pressControl,
+  selectOption,
 } from '@/test/screenActions';
 import { storeProfiles } from '@/test/storeActions';
 
 test('acceptance 1: a new Bavarian profile shows 6 January shaded as a holiday', async () => {
   await launchApp();
-  await press('Neues Profil');
+  await pressControl('Neues Profil');
   await fillFields({ Name: 'Test' });
-  await press('Bundesland wählen');
-  await select('Bayern');
-  for (let stepIndex = 0; stepIndex < 4; stepIndex++) await press('Weiter');
-  await press('Später einrichten');
+  await pressControl('Bundesland wählen');
+  await selectOption('Bayern');
+  for (let stepIndex = 0; stepIndex < 4; stepIndex++) await pressControl('Weiter');
+  await pressControl('Später einrichten');
 
-  await press(/Monat wählen/);
-  await select('Januar');
+  await pressControl(/Monat wählen/);
+  await selectOption('Januar');
 
   expect(screen.getByLabelText('Mittwoch, 6. Januar, Feiertag: Heilige Drei Könige')).toHaveStyle({
     backgroundColor: '#dadcff',
@@ -34,8 +34,8 @@ test('acceptance 1: a new Bavarian profile shows 6 January shaded as a holiday',
 
 test('acceptance 2: a shift from 22:00 to 06:00 with a 30-minute break shows 7.5 h', async () => {
   await launchWithProfile({ shiftTypes: {} });
-  await press('Eigene Schicht anlegen');
-  await press('Pause hinzufügen');
+  await pressControl('Eigene Schicht anlegen');
+  await pressControl('Pause hinzufügen');
   await fillFields({
     Name: 'Nacht',
     Kürzel: 'N',
@@ -44,11 +44,11 @@ test('acceptance 2: a shift from 22:00 to 06:00 with a 30-minute break shows 7.5
     'Pause von': '200',
     'Pause bis': '2.30',
   });
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press('Dienstag, 2. Februar');
-  await select('Nacht');
-  await press('Speichern');
+  await pressControl('Dienstag, 2. Februar');
+  await selectOption('Nacht');
+  await pressControl('Speichern');
 
   expect(
     within(screen.getByLabelText(/^Dienstag, 2\. Februar/)).getByText('7,5 h'),
@@ -57,13 +57,13 @@ test('acceptance 2: a shift from 22:00 to 06:00 with a 30-minute break shows 7.5
 
 test('acceptance 8: two appointments show on their day, one of them hatched', async () => {
   await launchWithProfile();
-  await press('Dienstag, 2. Februar');
-  await press('Neuer Termin');
+  await pressControl('Dienstag, 2. Februar');
+  await pressControl('Neuer Termin');
   await fillFields({ Titel: 'Arzt' });
-  await select('Schraffur');
-  await press('Neuer Termin');
+  await selectOption('Schraffur');
+  await pressControl('Neuer Termin');
   fireEvent.changeText(screen.getAllByLabelText('Titel')[1], 'Sport');
-  await press('Speichern');
+  await pressControl('Speichern');
 
   const day = within(screen.getByLabelText('Dienstag, 2. Februar, Arzt, Sport'));
   expect(day.getByText('Arzt')).toBeOnTheScreen();
@@ -76,7 +76,7 @@ test('acceptance 9: refreshing holidays offline shows an error and keeps the pre
   services.holidaySource.failure = 'offline';
   await openMenuEntry('Feiertage');
 
-  await press('Online abgleichen');
+  await pressControl('Online abgleichen');
 
   expect(
     screen.getByText('Du bist offline. Deine Feiertage bleiben, wie sie sind.'),
@@ -100,7 +100,7 @@ test("acceptance 11: after a switch the calendar shows only that profile's entri
   await launchApp(services);
 
   await openMenuEntry(/Profil wechseln/);
-  await select('Erstes');
+  await selectOption('Erstes');
 
   expect(screen.getByLabelText('Dienstag, 2. Februar, Früh 06:00–14:00, 7,5 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Mittwoch, 3. Februar')).toBeOnTheScreen();

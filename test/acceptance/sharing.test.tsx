@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile, FEBRUARY, NIGHT_RULE } from '@/test/buildProfile';
 import { createPickedFile } from '@/test/fakeServices';
-import { launchWithProfile, openMenuEntry, press, readStoredProfile } from '@/test/screenActions';
+import {
+  launchWithProfile,
+  openMenuEntry,
+  pressControl,
+  readStoredProfile,
+} from '@/test/screenActions';
 
 test('acceptance 10: the printed month contains every day with its shift code', async () => {
   const { printer } = await launchWithProfile({ rotation: { pattern: 'FFSS', ...FEBRUARY } });
   await openMenuEntry('Monat drucken');
   expect(screen.getAllByRole('img', { name: /Februar, (Früh|Spät)/ })).toHaveLength(28);
 
-  await press('PDF');
+  await pressControl('PDF');
 
   const cells = printer.sharedDocuments[0].html.matchAll(
     /data-date="2027-02-\d\d".*?<b>(\d+)<\/b>.*?<b>(\w)<\/b>/gs,
@@ -23,18 +28,18 @@ test('acceptance 12: after export, deletion and restore, all days and rules are 
   const scenario = { rules: [NIGHT_RULE], rotation: { pattern: 'FFSSNN--', ...FEBRUARY } };
   const services = await launchWithProfile(scenario);
   await openMenuEntry('Import und Export');
-  await press('Sicherung erstellen');
-  await press('Ja, abgelegt');
-  await press('Zurück');
+  await pressControl('Sicherung erstellen');
+  await pressControl('Ja, abgelegt');
+  await pressControl('Zurück');
   await openMenuEntry(/Profil wechseln/);
-  await press('Test bearbeiten');
-  await press('Löschen');
-  await press('Endgültig löschen');
+  await pressControl('Test bearbeiten');
+  await pressControl('Löschen');
+  await pressControl('Endgültig löschen');
 
   services.files.pickedFile = createPickedFile(services.files.sharedFiles[0].text);
-  await press('Sicherung einspielen');
-  await press('Aus Datei wiederherstellen');
-  await press('Wiederherstellen');
+  await pressControl('Sicherung einspielen');
+  await pressControl('Aus Datei wiederherstellen');
+  await pressControl('Wiederherstellen');
 
   expect(screen.getByLabelText('Freitag, 5. Februar, Nacht 22:00–06:00, 7,5 h')).toBeOnTheScreen();
   expect(await readStoredProfile(services)).toEqual(buildProfile(scenario));

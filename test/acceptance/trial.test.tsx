@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppointment } from '@/test/buildProfile';
-import { launchAfterTrial, openMenuEntry, press } from '@/test/screenActions';
+import { launchAfterTrial, openMenuEntry, pressControl } from '@/test/screenActions';
 
 const TEMPLATE = { id: 'sport', ...buildAppointment('Sport') };
 
@@ -16,7 +16,7 @@ test('acceptance 7: after 31 days Calculation shows the lock message', async () 
 test('acceptance 7: after 31 days the selection of appointment templates is hidden', async () => {
   await launchAfterTrial({ profile: { appointmentTemplates: [TEMPLATE] } });
 
-  await press('Dienstag, 2. März');
+  await pressControl('Dienstag, 2. März');
 
   expect(screen.getByLabelText('Neuer Termin')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Vorlage Sport')).toBeNull();

@@ -5,19 +5,19 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
 } from '@/test/screenActions';
 
 const WEEKDAY_ROSTER = { pattern: 'TTTTT--', startDate: '2027-02-01', endDate: '2027-04-30' };
 
 async function enterAbsence(status, startText, endText) {
   await openMenuEntry('Urlaub');
-  await press('Urlaub eintragen');
-  await select(status);
+  await pressControl('Urlaub eintragen');
+  await selectOption(status);
   await fillFields({ Von: startText, Bis: endText });
-  await press('Speichern');
+  await pressControl('Speichern');
 }
 
 test('two weeks of vacation take ten of thirty days', async () => {
@@ -40,7 +40,7 @@ test('the first vacation on a long shift asks what the day counts', async () => 
   const services = await launchWithProfile({ rotation: { pattern: 'LLLL---', ...FEBRUARY } });
   await enterAbsence('Urlaub', '15.2.2027', '15.2.2027');
 
-  await press('Geplante Schicht (10:00 h)');
+  await pressControl('Geplante Schicht (10:00 h)');
 
   expect((await readStoredProfile(services)).contractTerms).toMatchObject([
     { vacationCreditMethod: 'planned' },
@@ -51,7 +51,7 @@ test('sickness beyond six weeks can be marked as unpaid', async () => {
   const services = await launchWithProfile({ rotation: WEEKDAY_ROSTER });
   await enterAbsence('Krank', '1.2.2027', '31.3.2027');
 
-  await press('Ab dann unbezahlt');
+  await pressControl('Ab dann unbezahlt');
 
   expect((await readStoredProfile(services)).days).toMatchObject({
     '2027-03-12': { status: 'sick' },
@@ -62,10 +62,10 @@ test('sickness beyond six weeks can be marked as unpaid', async () => {
 test('an entered carry-over raises the remaining vacation', async () => {
   await launchWithProfile();
   await openMenuEntry('Urlaub');
-  await press('Anspruch und Übertrag ändern');
+  await pressControl('Anspruch und Übertrag ändern');
 
   await fillFields({ 'Übertrag aus dem Vorjahr': '0,5' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(screen.getByText('30,5 Tage')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FEBRUARY, SALARY } from '@/test/buildProfile';
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
+import { fillFields, launchWithProfile, openMenuEntry, pressControl } from '@/test/screenActions';
 
 /** Each Monday adds two hours: four by 10 February and eight by the end of the month. */
 const SALARIED = { payRates: [SALARY], rotation: { pattern: 'LTTTT--', ...FEBRUARY } };
@@ -14,7 +14,7 @@ async function openAccount(name, scenario = SALARIED) {
 
 async function saveHours(text) {
   await fillFields({ Stunden: text });
-  await press('Speichern');
+  await pressControl('Speichern');
 }
 
 test('the time account shows the balance as of today and as planned', async () => {
@@ -26,7 +26,7 @@ test('the time account shows the balance as of today and as planned', async () =
 
 test('the first visit takes an opening balance', async () => {
   await openAccount('Zeitkonto');
-  await press('Stand eintragen');
+  await pressControl('Stand eintragen');
 
   await saveHours('-10:30');
 
@@ -36,7 +36,7 @@ test('the first visit takes an opening balance', async () => {
 
 test('a correction of 0,75 adds 45 minutes', async () => {
   await openAccount('Zeitkonto');
-  await press('Korrektur eintragen');
+  await pressControl('Korrektur eintragen');
 
   await saveHours('0,75');
 
@@ -45,7 +45,7 @@ test('a correction of 0,75 adds 45 minutes', async () => {
 
 test('a correction can be edited', async () => {
   await openAccount('Zeitkonto', CORRECTED);
-  await press(/^03\.02\.2027/);
+  await pressControl(/^03\.02\.2027/);
 
   await saveHours('2');
 
@@ -54,9 +54,9 @@ test('a correction can be edited', async () => {
 
 test('a correction can be deleted', async () => {
   await openAccount('Zeitkonto', CORRECTED);
-  await press(/^03\.02\.2027/);
+  await pressControl(/^03\.02\.2027/);
 
-  await press('Löschen');
+  await pressControl('Löschen');
 
   expect(screen.getByLabelText('Stand heute, +4:00 h')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('a correction can be deleted', async () => {
 test('a month opens into its weeks', async () => {
   await openAccount('Zeitkonto');
 
-  await press(/^Februar, Anfang/);
+  await pressControl(/^Februar, Anfang/);
 
   expect(screen.getByLabelText('KW 5, Gearbeitet 42:00 · Soll 40:00, +2:00 h')).toBeOnTheScreen();
 });
@@ -77,9 +77,9 @@ test('the overtime account shows what the open hours are worth', async () => {
 
 test("a recorded payout appears on that month's statement", async () => {
   await openAccount('Überstundenkonto');
-  await press('Auszahlung eintragen');
+  await pressControl('Auszahlung eintragen');
   await saveHours('5');
-  await press('Zurück');
+  await pressControl('Zurück');
 
   await openMenuEntry('Abrechnung');
 
@@ -90,7 +90,7 @@ test("a recorded payout appears on that month's statement", async () => {
 
 test('a payout above the balance is refused', async () => {
   await openAccount('Überstundenkonto');
-  await press('Auszahlung eintragen');
+  await pressControl('Auszahlung eintragen');
 
   await saveHours('9');
 

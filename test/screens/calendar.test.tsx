@@ -3,11 +3,11 @@ import { screen, within } from '@testing-library/react-native';
 import { buildAppointment, FEBRUARY, SALARY } from '@/test/buildProfile';
 import {
   launchWithProfile,
-  longPress,
-  press,
+  longPressButton,
+  pressControl,
   readStoredProfile,
   restartApp,
-  select,
+  selectOption,
   swipeMonth,
 } from '@/test/screenActions';
 
@@ -27,15 +27,15 @@ test('"today" returns to the current month', async () => {
   await launchWithProfile();
   await swipeMonth(-120);
 
-  await press('Heute');
+  await pressControl('Heute');
 
   expect(screen.getByLabelText('Februar 2027, Monat wählen')).toBeOnTheScreen();
 });
 
 test('a shift assigned by a long press is still there after a restart', async () => {
   const services = await launchWithProfile();
-  await select('Spät');
-  await longPress('Dienstag, 2. Februar');
+  await selectOption('Spät');
+  await longPressButton('Dienstag, 2. Februar');
 
   await restartApp(services);
 
@@ -44,9 +44,9 @@ test('a shift assigned by a long press is still there after a restart', async ()
 
 test('undo takes back a long press', async () => {
   const services = await launchWithProfile();
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
 
-  await press('Rückgängig');
+  await pressControl('Rückgängig');
 
   expect((await readStoredProfile(services)).days).toEqual({});
 });
@@ -55,9 +55,9 @@ test('a long press applies the selected appointment template', async () => {
   await launchWithProfile({
     profile: { appointmentTemplates: [{ id: 'sport', ...buildAppointment('Sport') }] },
   });
-  await select('Sport');
+  await selectOption('Sport');
 
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
 
   expect(screen.getByLabelText('Dienstag, 2. Februar, Sport')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('a long press that would overlap another shift is refused', async () => {
     days: { '2027-02-01': { shifts: ['N'] } },
   });
 
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
 
   expect(screen.getByText(/Die Schicht überschneidet sich/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Dienstag, 2. Februar')).toBeOnTheScreen();
@@ -93,7 +93,7 @@ test('the header shows the hours against the target, the balance and the payout'
 test('a profile without shifts is offered an early, a late and a night shift', async () => {
   const services = await launchWithProfile({ shiftTypes: {} });
 
-  await press('Früh, Spät und Nacht anlegen');
+  await pressControl('Früh, Spät und Nacht anlegen');
 
   expect((await readStoredProfile(services)).shiftTypes).toMatchObject([
     { code: 'F' },

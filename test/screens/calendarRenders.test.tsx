@@ -5,9 +5,9 @@ import * as dayDescriptions from '@/locales/descriptions/days';
 import { buildAppointment } from '@/test/buildProfile';
 import {
   launchWithProfile,
-  longPress,
+  longPressButton,
   onAppRender,
-  select,
+  selectOption,
   waitUntilIdle,
 } from '@/test/screenActions';
 
@@ -23,7 +23,7 @@ test('assigning a shift renders the cell of that day alone', async () => {
   await launchWithProfile();
   const listRenderedDates = trackCellRenders();
 
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
 
   expect(listRenderedDates()).toEqual(['2027-02-02']);
 });
@@ -33,7 +33,7 @@ test('assigning a shift does not render the grid', async () => {
   // The grid lists the weeks in each render.
   const listWeeks = jest.spyOn(weeks, 'listWeeks');
 
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
 
   expect(listWeeks).not.toHaveBeenCalled();
 });
@@ -42,7 +42,7 @@ test('selecting another template renders no cell', async () => {
   await launchWithProfile();
   const listRenderedDates = trackCellRenders();
 
-  await select('Nacht');
+  await selectOption('Nacht');
 
   expect(listRenderedDates()).toEqual([]);
 });

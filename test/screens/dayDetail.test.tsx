@@ -4,9 +4,9 @@ import { NIGHT_RULE } from '@/test/buildProfile';
 import {
   fillFields,
   launchWithProfile,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
   sendEvent,
 } from '@/test/screenActions';
 
@@ -14,12 +14,12 @@ const DATE = '2027-02-02';
 
 async function openDay(scenario = {}) {
   const services = await launchWithProfile({ days: { [DATE]: { shifts: ['F'] } }, ...scenario });
-  await press(/^Dienstag, 2\. Februar/);
+  await pressControl(/^Dienstag, 2\. Februar/);
   return services;
 }
 
 async function saveDay(services) {
-  await press('Speichern');
+  await pressControl('Speichern');
   return (await readStoredProfile(services)).days[DATE];
 }
 
@@ -49,14 +49,14 @@ test('equal times are saved once they are marked as a 24-hour shift', async () =
   const services = await openDay();
   await fillFields({ Ende: '6' });
 
-  await press('24-Stunden-Dienst', 'switch');
+  await pressControl('24-Stunden-Dienst', 'switch');
 
   expect(await saveDay(services)).toMatchObject({ shifts: [{ end: 360, is24Hours: true }] });
 });
 
 test('a second break is saved', async () => {
   const services = await openDay();
-  await press('Pause hinzufügen');
+  await pressControl('Pause hinzufügen');
 
   await fillFields({ 'Pause 2 von': '12', 'Pause 2 bis': '1215' });
 
@@ -68,7 +68,7 @@ test('a second break is saved', async () => {
 
 test('a second shift is saved', async () => {
   const services = await openDay();
-  await press('Zweite Schicht');
+  await pressControl('Zweite Schicht');
 
   await sendEvent(screen.getAllByRole('radio', { name: 'Nacht' })[1], 'press');
 
@@ -80,7 +80,7 @@ test('a second shift is saved', async () => {
 test('another shift replaces the times in the fields', async () => {
   await openDay();
 
-  await select('Nacht');
+  await selectOption('Nacht');
 
   expect(screen.getByLabelText('Beginn')).toHaveDisplayValue('22:00');
 });
@@ -88,7 +88,7 @@ test('another shift replaces the times in the fields', async () => {
 test('removing the only shift empties the day', async () => {
   const services = await openDay();
 
-  await select('Keine');
+  await selectOption('Keine');
 
   expect(await saveDay(services)).toBeUndefined();
 });
@@ -96,17 +96,17 @@ test('removing the only shift empties the day', async () => {
 test('a sick day keeps its shift as the plan', async () => {
   const services = await openDay();
 
-  await select('Krank');
+  await selectOption('Krank');
 
   expect(await saveDay(services)).toMatchObject({ status: 'sick', shifts: [{ shiftTypeId: 'F' }] });
 });
 
 test('an expense is saved with its category and taxable flag', async () => {
   const services = await openDay();
-  await press('Neue Spesen');
+  await pressControl('Neue Spesen');
 
   await fillFields({ Kategorie: 'Taxi', Betrag: '12,50 €' });
-  await press('Steuerpflichtig', 'switch');
+  await pressControl('Steuerpflichtig', 'switch');
 
   expect((await saveDay(services)).expenses).toEqual([
     { category: 'Taxi', amountCents: 1250, isTaxable: true },
@@ -115,11 +115,11 @@ test('an expense is saved with its category and taxable flag', async () => {
 
 test('an expense that was kept as a template is offered on another day', async () => {
   await openDay({ expenses: [{ date: DATE, category: 'Taxi', amountCents: 900, taxable: false }] });
-  await press('Als Vorlage merken');
-  await press('Speichern');
-  await press('Mittwoch, 3. Februar');
+  await pressControl('Als Vorlage merken');
+  await pressControl('Speichern');
+  await pressControl('Mittwoch, 3. Februar');
 
-  await press('Vorlage Taxi 9,00 €');
+  await pressControl('Vorlage Taxi 9,00 €');
 
   expect(screen.getByLabelText('Betrag')).toHaveDisplayValue('9,00');
 });
@@ -140,8 +140,8 @@ test('closing with unsaved edits asks, and the edits can be kept', async () => {
   await openDay();
   await fillFields({ Ende: '15:00' });
 
-  await press('Schließen');
-  await press('Weiter bearbeiten');
+  await pressControl('Schließen');
+  await pressControl('Weiter bearbeiten');
 
   expect(screen.getByLabelText('Ende')).toHaveDisplayValue('15:00');
 });
@@ -149,7 +149,7 @@ test('closing with unsaved edits asks, and the edits can be kept', async () => {
 test('closing without edits returns to the calendar at once', async () => {
   await openDay();
 
-  await press('Schließen');
+  await pressControl('Schließen');
 
   expect(screen.getByLabelText('Menü öffnen')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
+import { fillFields, launchWithProfile, openMenuEntry, pressControl } from '@/test/screenActions';
 
 test('a search lists the matching page and leaves out the others', async () => {
   await launchWithProfile();
@@ -16,7 +16,7 @@ test('the help icon of a screen opens its page', async () => {
   await launchWithProfile();
   await openMenuEntry('Import und Export');
 
-  await press('Hilfe zu Import und Export');
+  await pressControl('Hilfe zu Import und Export');
 
   expect(screen.getByRole('heading', { name: 'Sicherung, Import und Export' })).toBeOnTheScreen();
 });
@@ -24,9 +24,9 @@ test('the help icon of a screen opens its page', async () => {
 test('the help icon of a field opens its page', async () => {
   await launchWithProfile();
   await openMenuEntry('Lohn und Steuer');
-  await press('Neue Daten ab Datum');
+  await pressControl('Neue Daten ab Datum');
 
-  await press('Hilfe zu Steuerklasse');
+  await pressControl('Hilfe zu Steuerklasse');
 
   expect(screen.getByRole('heading', { name: 'Steuerklasse und Freibeträge' })).toBeOnTheScreen();
 });

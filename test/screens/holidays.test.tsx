@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
+import { fillFields, launchWithProfile, openMenuEntry, pressControl } from '@/test/screenActions';
 
 beforeEach(async () => {
   await launchWithProfile({ profile: { state: 'BY' } });
@@ -8,20 +8,20 @@ beforeEach(async () => {
 });
 
 test('a holiday that was switched off stays off after a refresh', async () => {
-  await press('Mariä Himmelfahrt', 'switch');
+  await pressControl('Mariä Himmelfahrt', 'switch');
 
-  await press('Online abgleichen');
+  await pressControl('Online abgleichen');
 
   expect(screen.getByText('Die Feiertage sind aktuell.')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Mariä Himmelfahrt' })).not.toBeChecked();
 });
 
 test('a custom holiday appears in the calendar', async () => {
-  await press('Hinzufügen');
+  await pressControl('Hinzufügen');
   await fillFields({ Name: 'Rosenmontag', Datum: '8.2.2027' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press('Zurück');
+  await pressControl('Zurück');
 
   expect(screen.getByLabelText('Montag, 8. Februar, Feiertag: Rosenmontag')).toBeOnTheScreen();
 });

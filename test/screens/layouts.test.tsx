@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_DAY } from '@/domain/model/dates';
-import { launchWithProfile, openMenuEntry, press, restartApp, select } from '@/test/screenActions';
+import {
+  launchWithProfile,
+  openMenuEntry,
+  pressControl,
+  restartApp,
+  selectOption,
+} from '@/test/screenActions';
 
 async function saveOwnLayout() {
   const services = await launchWithProfile({ days: { '2027-02-02': { shifts: ['F'] } } });
   await openMenuEntry('Layout');
-  await press('Eigenes Layout');
-  await select('Beginn und Ende');
-  await press('Speichern');
+  await pressControl('Eigenes Layout');
+  await selectOption('Beginn und Ende');
+  await pressControl('Speichern');
   return services;
 }
 
@@ -16,8 +22,8 @@ test('the night layout makes the calendar dark', async () => {
   await launchWithProfile();
   await openMenuEntry('Layout');
 
-  await select(/^Nachtschicht/);
-  await press('Zurück');
+  await selectOption(/^Nachtschicht/);
+  await pressControl('Zurück');
 
   expect(screen.getByLabelText('Dienstag, 2. Februar')).toHaveStyle({ backgroundColor: '#0d2847' });
 });

@@ -7,10 +7,10 @@ import { createFakeServices, createPickedFile } from '@/test/fakeServices';
 import {
   launchAfterTrial,
   launchWithProfile,
-  longPress,
+  longPressButton,
   openMenuEntry,
-  press,
-  select,
+  pressControl,
+  selectOption,
   waitUntilIdle,
 } from '@/test/screenActions';
 
@@ -24,17 +24,17 @@ const EARNING_PROFILE = {
 
 async function openPayReport() {
   await openMenuEntry('Berichte');
-  await press('Lohn', 'tab');
+  await pressControl('Lohn', 'tab');
 }
 
 async function openRuleEditor() {
   await openMenuEntry('Regeln');
-  await press(/^Night,/);
+  await pressControl(/^Night,/);
 }
 
 test.each([
   ['the calendar', waitUntilIdle],
-  ['a day', () => press(/^Dienstag, 2\. März/)],
+  ['a day', () => pressControl(/^Dienstag, 2\. März/)],
   ['the calculation', () => openMenuEntry('Abrechnung')],
   ['the rules', () => openMenuEntry('Regeln')],
   ['the rule editor', openRuleEditor],
@@ -50,19 +50,19 @@ test.each([
 
 test('a long press offers only manual entry after the trial', async () => {
   await launchAfterTrial();
-  await longPress('Dienstag, 2. März');
+  await longPressButton('Dienstag, 2. März');
 
-  await press('Ohne Vorlage eintragen');
+  await pressControl('Ohne Vorlage eintragen');
 
   expect(screen.getByRole('radio', { name: 'Keine' })).toBeChecked();
 });
 
 test('days stay editable after the trial', async () => {
   await launchAfterTrial();
-  await press('Dienstag, 2. März');
+  await pressControl('Dienstag, 2. März');
 
-  await select('Früh');
-  await press('Speichern');
+  await selectOption('Früh');
+  await pressControl('Speichern');
 
   expect(screen.getByLabelText('KW 9, 7,5 h')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('a backup can be made after the trial', async () => {
   const { files } = await launchAfterTrial();
   await openMenuEntry('Import und Export');
 
-  await press('Sicherung erstellen');
+  await pressControl('Sicherung erstellen');
 
   expect(files.sharedFiles).toMatchObject([{ name: 'Schichtwert-Sicherung-2027-03-13.json' }]);
 });
@@ -103,15 +103,15 @@ test('a backup of an unlocked app does not unlock another one', async () => {
   unlockedServices.billing.isPurchased = true;
   await launchWithProfile({}, unlockedServices);
   await openMenuEntry('Import und Export');
-  await press('Sicherung erstellen');
+  await pressControl('Sicherung erstellen');
   screen.unmount();
   const { files } = await launchAfterTrial();
   files.pickedFile = createPickedFile(unlockedServices.files.sharedFiles[0].text);
 
   await openMenuEntry('Import und Export');
-  await press('Aus Datei wiederherstellen');
-  await press('Wiederherstellen');
-  await press('Zurück');
+  await pressControl('Aus Datei wiederherstellen');
+  await pressControl('Wiederherstellen');
+  await pressControl('Zurück');
 
   expect(screen.getByLabelText('Testphase abgelaufen')).toBeOnTheScreen();
 });

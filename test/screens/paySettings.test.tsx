@@ -5,9 +5,9 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
 } from '@/test/screenActions';
 
 async function openPaySettings(scenario) {
@@ -17,13 +17,13 @@ async function openPaySettings(scenario) {
 }
 
 async function saveSettings(services) {
-  await press('Speichern');
+  await pressControl('Speichern');
   return readStoredProfile(services);
 }
 
 test('a new wage starts next month and keeps the old one', async () => {
   const services = await openPaySettings();
-  await press('Neuer Lohn ab Datum');
+  await pressControl('Neuer Lohn ab Datum');
 
   await fillFields({ 'Brutto je Stunde': '20.50' });
 
@@ -35,8 +35,8 @@ test('a new wage starts next month and keeps the old one', async () => {
 
 test('an entry of the history can be corrected', async () => {
   const services = await openPaySettings();
-  await press(/^20,00 €/);
-  await press('Eintrag korrigieren');
+  await pressControl(/^20,00 €/);
+  await pressControl('Eintrag korrigieren');
 
   await fillFields({ 'Brutto je Stunde': '21' });
 
@@ -45,7 +45,7 @@ test('an entry of the history can be corrected', async () => {
 
 test('a negative wage is refused', async () => {
   const services = await openPaySettings();
-  await press('Neuer Lohn ab Datum');
+  await pressControl('Neuer Lohn ab Datum');
 
   await fillFields({ 'Brutto je Stunde': '-5' });
 
@@ -58,7 +58,7 @@ test.each([
   ['1.800', 180000],
 ])('half the weekly hours with the new salary "%s" pay %i cents', async (text, expectedCents) => {
   const services = await openPaySettings({ payRates: [SALARY] });
-  await press('Neuer Vertrag ab Datum');
+  await pressControl('Neuer Vertrag ab Datum');
 
   await fillFields({ Wochenstunden: '20', 'Neues Monatsgehalt': text });
 
@@ -70,9 +70,9 @@ test.each([
 
 test('the kind of employment sets the insurance toggles', async () => {
   await openPaySettings();
-  await press('Neue Daten ab Datum');
+  await pressControl('Neue Daten ab Datum');
 
-  await select('Werkstudium');
+  await selectOption('Werkstudium');
 
   expect(screen.getByRole('switch', { name: 'Rentenversicherung' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'Arbeitslosenversicherung' })).not.toBeChecked();
@@ -80,9 +80,9 @@ test('the kind of employment sets the insurance toggles', async () => {
 
 test('tax class 4 takes a factor', async () => {
   const services = await openPaySettings();
-  await press('Neue Daten ab Datum');
+  await pressControl('Neue Daten ab Datum');
 
-  await select('4');
+  await selectOption('4');
   await fillFields({ Faktor: '0,912' });
 
   expect((await saveSettings(services)).taxTerms[1]).toMatchObject({ taxClass: 4, factor: 0.912 });

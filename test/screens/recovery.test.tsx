@@ -5,9 +5,9 @@ import { parseBackup } from '@/formats/backup';
 import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
 import {
   launchWithProfile,
-  longPress,
+  longPressButton,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
   restartApp,
 } from '@/test/screenActions';
@@ -18,7 +18,7 @@ afterEach(() => jest.restoreAllMocks());
 async function failOneSave() {
   const services = await launchWithProfile();
   jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('No space left'));
-  await longPress('Dienstag, 2. Februar');
+  await longPressButton('Dienstag, 2. Februar');
   return services;
 }
 
@@ -32,7 +32,7 @@ test('a failed save is shown, and the edit stays on the screen', async () => {
 test('a failed save can be retried', async () => {
   const services = await failOneSave();
 
-  await press('Erneut versuchen');
+  await pressControl('Erneut versuchen');
 
   expect((await readStoredProfile(services)).days).toHaveProperty('2027-02-02');
 });
@@ -42,7 +42,7 @@ test('a failed load can be retried', async () => {
   jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('Database locked'));
   await restartApp(services);
 
-  await press('Erneut versuchen');
+  await pressControl('Erneut versuchen');
 
   expect(screen.getByLabelText('Februar 2027, Monat wählen')).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('after a render error the data can be exported', async () => {
   });
   await openMenuEntry('Urlaub');
 
-  await press('Sicherung erstellen');
+  await pressControl('Sicherung erstellen');
 
   expect(parseBackup(files.sharedFiles[0].text).profiles).toEqual([
     buildProfile({ rules: [NIGHT_RULE] }),
@@ -68,7 +68,7 @@ test('the raw data of an unreadable profile can be shared', async () => {
   services.storage.rows.set(storageKey, 'truncated row');
   await restartApp(services);
 
-  await press('Rohdaten teilen');
+  await pressControl('Rohdaten teilen');
 
   expect(screen.getByText('Profil „Test“ ist nicht lesbar')).toBeOnTheScreen();
   expect(services.files.sharedFiles[0].text).toContain('truncated row');

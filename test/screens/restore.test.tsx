@@ -4,7 +4,12 @@ import { INITIAL_APP_STATE } from '@/domain/model/appState';
 import { serializeBackup } from '@/formats/backup';
 import { buildProfile, NIGHT_RULE } from '@/test/buildProfile';
 import { createPickedFile } from '@/test/fakeServices';
-import { launchWithProfile, openMenuEntry, press, readStoredProfile } from '@/test/screenActions';
+import {
+  launchWithProfile,
+  openMenuEntry,
+  pressControl,
+  readStoredProfile,
+} from '@/test/screenActions';
 
 const STORED = { days: { '2027-02-02': { shifts: ['F'] } } };
 const BACKUP_TEXT = serializeBackup({
@@ -17,7 +22,7 @@ async function pickFile(file) {
   const services = await launchWithProfile(STORED);
   services.files.pickedFile = file;
   await openMenuEntry('Import und Export');
-  await press('Aus Datei wiederherstellen');
+  await pressControl('Aus Datei wiederherstellen');
   return services;
 }
 
@@ -34,17 +39,17 @@ test('a restore says what the file holds and what it replaces', async () => {
 test('a cancelled restore changes nothing', async () => {
   const services = await pickFile(createPickedFile(BACKUP_TEXT));
 
-  await press('Abbrechen');
+  await pressControl('Abbrechen');
 
   expect(await readStoredProfile(services)).toEqual(buildProfile(STORED));
 });
 
 test('a restore can be reverted', async () => {
   const services = await pickFile(createPickedFile(BACKUP_TEXT));
-  await press('Wiederherstellen');
+  await pressControl('Wiederherstellen');
 
-  await press('Zum ersetzten Stand wechseln');
-  await press('Wechseln');
+  await pressControl('Zum ersetzten Stand wechseln');
+  await pressControl('Wechseln');
 
   expect(await readStoredProfile(services)).toEqual(buildProfile(STORED));
 });

@@ -4,16 +4,16 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
 } from '@/test/screenActions';
 
 async function applyCommonRotation(endText = '31.1.2028') {
-  await press('Schichtfolge');
-  await select('F F S S N N – –');
+  await pressControl('Schichtfolge');
+  await selectOption('F F S S N N – –');
   await fillFields({ Bis: endText });
-  await press('In den Kalender eintragen');
+  await pressControl('In den Kalender eintragen');
 }
 
 test('a common rotation fills a year', async () => {
@@ -28,18 +28,18 @@ test('undo takes back a rotation', async () => {
   const services = await launchWithProfile();
   await applyCommonRotation();
 
-  await press('Rückgängig');
+  await pressControl('Rückgängig');
 
   expect((await readStoredProfile(services)).days).toEqual({});
 });
 
 test('a pattern can be built day by day', async () => {
   await launchWithProfile();
-  await press('Schichtfolge');
-  await press('Nacht anhängen');
-  await press('Frei anhängen');
+  await pressControl('Schichtfolge');
+  await pressControl('Nacht anhängen');
+  await pressControl('Frei anhängen');
 
-  await press('In den Kalender eintragen');
+  await pressControl('In den Kalender eintragen');
 
   expect(screen.getAllByLabelText(/Februar, Nacht/)).toHaveLength(14);
 });
@@ -48,9 +48,9 @@ test('the last rotation continues where its pattern stopped', async () => {
   await launchWithProfile();
   await applyCommonRotation('3.2.2027');
 
-  await press('Schichtfolge');
-  await press(/^Letzte Folge fortsetzen/);
-  await press('In den Kalender eintragen');
+  await pressControl('Schichtfolge');
+  await pressControl(/^Letzte Folge fortsetzen/);
+  await pressControl('In den Kalender eintragen');
 
   expect(screen.getByLabelText(/^Donnerstag, 4\. Februar, Spät/)).toBeOnTheScreen();
 });
@@ -60,7 +60,7 @@ test('the last rotation fills an incomplete month', async () => {
   await applyCommonRotation('3.2.2027');
   await openMenuEntry('Abrechnung');
 
-  await press('Aus Schichtfolge füllen');
+  await pressControl('Aus Schichtfolge füllen');
 
   expect(Object.keys((await readStoredProfile(services)).days)).toHaveLength(28);
 });

@@ -5,9 +5,9 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
 } from '@/test/screenActions';
 
 const PAST_NIGHT = { '2027-01-12': { shifts: ['N'] } };
@@ -18,21 +18,21 @@ async function openNewRule(tab, kind, scenario) {
     ...scenario,
   });
   await openMenuEntry('Regeln');
-  await press(tab, 'tab');
-  await press('Neue Regel');
-  await press(kind);
+  await pressControl(tab, 'tab');
+  await pressControl('Neue Regel');
+  await pressControl(kind);
   return services;
 }
 
 async function openPaidNightRule() {
   const services = await launchWithProfile({ rules: [NIGHT_RULE], days: PAST_NIGHT });
   await openMenuEntry('Regeln');
-  await press(/^Night,/);
+  await pressControl(/^Night,/);
   return services;
 }
 
 async function saveRuleForm(services) {
-  await press('Speichern');
+  await pressControl('Speichern');
   return (await readStoredProfile(services)).rules[0];
 }
 
@@ -68,7 +68,7 @@ test.each([
 
 test('an allowance in euros an hour replaces the percentage', async () => {
   const services = await openNewRule('Schicht', 'Nachtzuschlag');
-  await press('Euro je Stunde', 'tab');
+  await pressControl('Euro je Stunde', 'tab');
   await fillFields({ 'Betrag je Stunde': '5' });
 
   const { percent, amountCents } = await saveRuleForm(services);
@@ -79,8 +79,8 @@ test('an allowance in euros an hour replaces the percentage', async () => {
 test('a time window that is switched off again is not saved', async () => {
   const services = await openNewRule('Schicht', 'Schichtzuschlag');
 
-  await press('Nur zu bestimmten Uhrzeiten', 'switch');
-  await press('Nur zu bestimmten Uhrzeiten', 'switch');
+  await pressControl('Nur zu bestimmten Uhrzeiten', 'switch');
+  await pressControl('Nur zu bestimmten Uhrzeiten', 'switch');
 
   expect(await saveRuleForm(services)).not.toHaveProperty('window');
 });
@@ -88,7 +88,7 @@ test('a time window that is switched off again is not saved', async () => {
 test('a bonus can be a share of an average', async () => {
   const services = await openNewRule('Monat', 'Weihnachtsgeld');
 
-  await select('Anteil am Durchschnitt');
+  await selectOption('Anteil am Durchschnitt');
   await fillFields({ Anteil: '85' });
 
   expect(await saveRuleForm(services)).toMatchObject({ percent: 85, referenceMonths: [7, 8, 9] });
@@ -98,7 +98,7 @@ test('a one-time bonus needs its month', async () => {
   await openNewRule('Monat', 'Einmalige Prämie');
   await fillFields({ 'Betrag brutto': '500' });
 
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(screen.getByText('Bitte wähle mindestens einen Eintrag.')).toBeOnTheScreen();
 });
@@ -113,10 +113,10 @@ test('the bonus editor shows what is left net', async () => {
 
 test('a window that none of the selected shifts reaches is refused', async () => {
   await openNewRule('Schicht', 'Nachtzuschlag');
-  await press('Weitere Optionen');
-  await press('Nacht', 'checkbox');
+  await pressControl('Weitere Optionen');
+  await pressControl('Nacht', 'checkbox');
 
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(screen.getByText('Keine dieser Schichten liegt im Zeitfenster.')).toBeOnTheScreen();
 });
@@ -143,18 +143,18 @@ test.each([
 ])('editing a rule that has paid follows the answer "%s"', async (answer, expectedRules) => {
   const services = await openPaidNightRule();
   await fillFields({ Zuschlag: '30' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press(answer);
+  await pressControl(answer);
 
   expect((await readStoredProfile(services)).rules).toMatchObject(expectedRules);
 });
 
 test('a deleted rule can stay in force for past months', async () => {
   const services = await openPaidNightRule();
-  await press('Löschen');
+  await pressControl('Löschen');
 
-  await press('Erst ab 01.02.2027');
+  await pressControl('Erst ab 01.02.2027');
 
   expect((await readStoredProfile(services)).rules).toMatchObject([{ validTo: '2027-01-31' }]);
 });
@@ -164,9 +164,9 @@ test('a new rule that would pay in a past month can start with the current one',
     profile: { createdAt: '2027-01-01T08:00:00.000Z' },
     days: PAST_NIGHT,
   });
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press('Erst ab 01.02.2027');
+  await pressControl('Erst ab 01.02.2027');
 
   expect((await readStoredProfile(services)).rules).toMatchObject([{ validFrom: '2027-02-01' }]);
 });
@@ -174,10 +174,10 @@ test('a new rule that would pay in a past month can start with the current one',
 test('a preset creates its rules', async () => {
   const services = await launchWithProfile();
   await openMenuEntry('Regeln');
-  await press('Tarif wählen');
-  await press(/^Ohne Tarifvertrag/);
+  await pressControl('Tarif wählen');
+  await pressControl(/^Ohne Tarifvertrag/);
 
-  await press('Regeln anlegen');
+  await pressControl('Regeln anlegen');
 
   expect((await readStoredProfile(services)).rules).toMatchObject([
     { name: 'Nachtzuschlag', percent: 25 },
@@ -186,7 +186,7 @@ test('a preset creates its rules', async () => {
 
 test('a day that is typed but not yet added is saved with the rule', async () => {
   const services = await openNewRule('Schicht', 'Feiertagszuschlag');
-  await press('Weitere Optionen');
+  await pressControl('Weitere Optionen');
 
   await fillFields({ 'Anderer Tag': '31.10.' });
 
@@ -195,10 +195,10 @@ test('a day that is typed but not yet added is saved with the rule', async () =>
 
 test('an added day becomes a selected option', async () => {
   await openNewRule('Schicht', 'Feiertagszuschlag');
-  await press('Weitere Optionen');
+  await pressControl('Weitere Optionen');
   await fillFields({ 'Anderer Tag': '31.10.' });
 
-  await press('Tag hinzufügen');
+  await pressControl('Tag hinzufügen');
 
   expect(screen.getByRole('checkbox', { name: '31.10.' })).toBeChecked();
 });
@@ -206,11 +206,11 @@ test('an added day becomes a selected option', async () => {
 test('leaving a preset with typed answers asks first', async () => {
   await launchWithProfile();
   await openMenuEntry('Regeln');
-  await press('Tarif wählen');
-  await press(/^TVöD/);
+  await pressControl('Tarif wählen');
+  await pressControl(/^TVöD/);
   await fillFields({ 'Dein Tabellenentgelt': '4000' });
 
-  await press('Zurück');
+  await pressControl('Zurück');
 
   expect(screen.getByText('Änderungen verwerfen?')).toBeOnTheScreen();
 });

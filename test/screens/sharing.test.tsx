@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, launchWithProfile, openMenuEntry, press } from '@/test/screenActions';
+import { fillFields, launchWithProfile, openMenuEntry, pressControl } from '@/test/screenActions';
 
 async function openSharingScreen(name) {
   const services = await launchWithProfile({ days: { '2027-02-02': { shifts: ['F'] } } });
@@ -11,7 +11,7 @@ async function openSharingScreen(name) {
 test('the month goes to the print dialog', async () => {
   const { printer } = await openSharingScreen('Monat drucken');
 
-  await press('Drucken');
+  await pressControl('Drucken');
 
   expect(printer).toMatchObject({
     printedDocuments: [{ fileName: 'Schichtplan-2027-02' }],
@@ -23,7 +23,7 @@ test('without a print service the month is shared as a PDF', async () => {
   const { printer } = await openSharingScreen('Monat drucken');
   printer.print = () => Promise.reject(new Error('No print manager'));
 
-  await press('Drucken');
+  await pressControl('Drucken');
 
   expect(printer.sharedDocuments).toMatchObject([{ fileName: 'Schichtplan-2027-02' }]);
 });
@@ -35,7 +35,7 @@ test.each([
 ])('in "%s", %s shares %s', async (screenName, button, expectedName) => {
   const { files } = await openSharingScreen(screenName);
 
-  await press(button);
+  await pressControl(button);
 
   expect(files.sharedFiles).toMatchObject([{ name: expectedName }]);
 });
@@ -43,7 +43,7 @@ test.each([
 test('a report is shared as CSV', async () => {
   const { files } = await openSharingScreen('Berichte');
 
-  await press('CSV');
+  await pressControl('CSV');
 
   expect(files.sharedFiles[0].text).toMatch(/02\.02\.2027;.*;7,5;/);
 });
@@ -61,9 +61,9 @@ test.each([
   ['Noch nicht', 'Noch keine Sicherung'],
 ])('after a backup, the answer "%s" shows "%s"', async (answer, expectedText) => {
   await openSharingScreen('Import und Export');
-  await press('Sicherung erstellen');
+  await pressControl('Sicherung erstellen');
 
-  await press(answer);
+  await pressControl(answer);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('a backup that could not be shared is not recorded', async () => {
   const { files } = await openSharingScreen('Import und Export');
   files.shareText = () => Promise.reject(new Error('No space left'));
 
-  await press('Sicherung erstellen');
+  await pressControl('Sicherung erstellen');
 
   expect(screen.getByText(/^Die Datei ließ sich nicht teilen/)).toBeOnTheScreen();
   expect(screen.getByText('Noch keine Sicherung')).toBeOnTheScreen();

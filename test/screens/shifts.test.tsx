@@ -5,7 +5,7 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
 } from '@/test/screenActions';
 
@@ -14,7 +14,7 @@ const TWO_EARLY_SHIFTS = { '2027-01-29': { shifts: ['F'] }, '2027-02-02': { shif
 async function openEarlyShift(scenario) {
   const services = await launchWithProfile(scenario);
   await openMenuEntry('Schichten');
-  await press(/^Früh,/);
+  await pressControl(/^Früh,/);
   return services;
 }
 
@@ -22,7 +22,7 @@ test('new times reach only the days from the entered date', async () => {
   const services = await openEarlyShift({ days: TWO_EARLY_SHIFTS });
 
   await fillFields({ Ende: '14:30', 'Neue Zeiten gelten ab': '1.2.2027' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect((await readStoredProfile(services)).days).toMatchObject({
     '2027-01-29': { shifts: [{ end: 840 }] },
@@ -33,7 +33,7 @@ test('new times reach only the days from the entered date', async () => {
 test('a shift that is in use cannot simply be deleted', async () => {
   await openEarlyShift({ days: TWO_EARLY_SHIFTS });
 
-  await press('Löschen');
+  await pressControl('Löschen');
 
   expect(screen.getByText(/^2 Tage verwenden diese Schicht/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Löschen' })).toBeNull();
@@ -41,9 +41,9 @@ test('a shift that is in use cannot simply be deleted', async () => {
 
 test('reassigning its days deletes a shift', async () => {
   const services = await openEarlyShift({ days: TWO_EARLY_SHIFTS });
-  await press('Löschen');
+  await pressControl('Löschen');
 
-  await press('Durch Tag ersetzen');
+  await pressControl('Durch Tag ersetzen');
 
   expect(screen.queryByLabelText(/^Früh,/)).toBeNull();
   expect((await readStoredProfile(services)).days['2027-02-02'].shifts[0].shiftTypeId).toBe('T');
@@ -52,8 +52,8 @@ test('reassigning its days deletes a shift', async () => {
 test('a rule can be switched off from the shift', async () => {
   const services = await openEarlyShift({ rules: [SUNDAY_RULE] });
 
-  await press('Sunday', 'checkbox');
-  await press('Speichern');
+  await pressControl('Sunday', 'checkbox');
+  await pressControl('Speichern');
 
   expect((await readStoredProfile(services)).rules[0].shiftTypeIds).toEqual(['S', 'N', 'T', 'L']);
 });
@@ -62,7 +62,7 @@ test('a code of five characters is refused', async () => {
   await openEarlyShift();
 
   await fillFields({ Kürzel: 'FRUEH' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(screen.getByText('Höchstens 4 Zeichen.')).toBeOnTheScreen();
 });

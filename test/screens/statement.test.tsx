@@ -5,9 +5,9 @@ import {
   fillFields,
   launchWithProfile,
   openMenuEntry,
-  press,
+  pressControl,
   readStoredProfile,
-  select,
+  selectOption,
 } from '@/test/screenActions';
 
 const NIGHT_WEEKS = { rules: [NIGHT_RULE], rotation: { pattern: 'NNNNN--', ...FEBRUARY } };
@@ -20,7 +20,7 @@ async function openCalculation(scenario) {
 }
 
 async function enterSlip(grossText, netText) {
-  await press('Lohnzettel prüfen');
+  await pressControl('Lohnzettel prüfen');
   await fillFields({ Gesamtbrutto: grossText, Netto: netText });
 }
 
@@ -36,7 +36,7 @@ test('the figures of a 50-minute shift multiply to its amount', async () => {
 test('a line opens its explanation with the legal basis and the days behind it', async () => {
   await openCalculation(NIGHT_WEEKS);
 
-  await press(/^Night 25/);
+  await pressControl(/^Night 25/);
 
   expect(screen.getByText(/^Rechtsgrundlage: .*§ 3b/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Montag, 1. Februar, 7:30 h')).toBeOnTheScreen();
@@ -56,10 +56,10 @@ test('the wage tax of 2027 is marked as provisional', async () => {
 
 test("the month's revenue earns the commission", async () => {
   await openCalculation({ rules: [{ name: 'Provision', kind: 'commission', percent: 2 }] });
-  await press(/^Angaben zum Monat/);
+  await pressControl(/^Angaben zum Monat/);
 
   await fillFields({ 'Umsatz für die Provision': '10.000' });
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(screen.getByLabelText(/^Provision, .*, 200,00 €$/)).toBeOnTheScreen();
 });
@@ -86,9 +86,9 @@ test('the slip check shows taxable and contributory gross beside a small differe
 test('a saved check is marked in the year view', async () => {
   await openCalculation(SALARIED);
   await enterSlip('3400', '2300');
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press('Jahresübersicht');
+  await pressControl('Jahresübersicht');
 
   expect(screen.getByLabelText(/^Februar, Geprüft, weicht ab/)).toBeOnTheScreen();
 });
@@ -97,15 +97,15 @@ test('a check is shared as a PDF for the payroll office', async () => {
   const { printer } = await openCalculation(SALARIED);
   await enterSlip('3400', '2300');
 
-  await press('PDF fürs Lohnbüro');
+  await pressControl('PDF fürs Lohnbüro');
 
   expect(printer.sharedDocuments[0].html).toMatch(/−80,00\s€/);
 });
 
 test('a what-if on banked hours shows both outcomes', async () => {
   await openCalculation(SALARIED);
-  await press('Was wäre, wenn');
-  await select('Überstunden');
+  await pressControl('Was wäre, wenn');
+  await selectOption('Überstunden');
 
   await fillFields({ 'Zusätzliche Stunden': '10' });
 
@@ -117,8 +117,8 @@ test('a what-if on banked hours shows both outcomes', async () => {
 
 test('a what-if stores nothing', async () => {
   const services = await openCalculation(SALARIED);
-  await press('Was wäre, wenn');
-  await select('Mehr Lohn');
+  await pressControl('Was wäre, wenn');
+  await selectOption('Mehr Lohn');
 
   await fillFields({ 'Neuer Lohn': '4000' });
 
@@ -130,9 +130,9 @@ test('a what-if warns when an extra shift exceeds the Minijob limit', async () =
     profile: { weeklyTargetHours: 0, employmentType: 'minijob' },
     rotation: { pattern: 'F------', ...FEBRUARY },
   });
-  await press('Was wäre, wenn');
+  await pressControl('Was wäre, wenn');
 
-  await select('Früh');
+  await selectOption('Früh');
 
   expect(screen.getByText(/^117,00 € über der Minijob-Grenze/)).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAfterTrial, press, restartApp } from '@/test/screenActions';
+import { launchAfterTrial, pressControl, restartApp } from '@/test/screenActions';
 
 async function requestUnlock(button, outcome) {
   const services = await launchAfterTrial();
   services.billing.outcome = outcome;
-  await press('Testphase abgelaufen');
-  await press(button);
+  await pressControl('Testphase abgelaufen');
+  await pressControl(button);
   return services;
 }
 

@@ -6,8 +6,8 @@ import { createFakeServices } from '@/test/fakeServices';
 import {
   launchWithProfile,
   openMenuEntry,
-  press,
-  select,
+  pressControl,
+  selectOption,
   waitUntilIdle,
 } from '@/test/screenActions';
 import { createWidgetTaskHandler, createWidgetUpdater } from '@/widgets/androidWidgets';
@@ -81,9 +81,9 @@ test('a tap on a widget opens the app', async () => {
 test('a widget shows nothing of a deleted profile', async () => {
   const services = await launchWithWidgets();
   await openMenuEntry(/Profil wechseln/);
-  await press('Test bearbeiten');
-  await press('Löschen');
-  await press('Endgültig löschen');
+  await pressControl('Test bearbeiten');
+  await pressControl('Löschen');
+  await pressControl('Endgültig löschen');
 
   const widget = await drawAfterDays(services, 'MonthWidget', 1);
 
@@ -93,7 +93,7 @@ test('a widget shows nothing of a deleted profile', async () => {
 test('the compact layout leaves out the name and the times', async () => {
   const services = await launchWithWidgets();
   await openMenuEntry('Widgets');
-  await select('Kompakt');
+  await selectOption('Kompakt');
 
   const widget = await drawAfterDays(services, 'TodayWidget', 1);
 
